@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+
+export type AdConsent = 'unknown' | 'granted' | 'denied';
+
+export interface AdNetworkStatus {
+  /** `false` while a legally required consent form has no answer. */
+  canRequestAds: boolean;
+  /** Whether the network has a consent form for the user's region. */
+  hasConsentForm: boolean;
+  /** The answer that the user gave during this call, or `null` if no form asked for consent. */
+  formConsent: 'granted' | 'denied' | null;
+}
+
+export interface AdBannerProps {
+  /** Sets the consent state of the banner's requests. They are personalised only when it is `'granted'`. */
+  consent: AdConsent;
+}
+
+/** An ad network. It makes no request before `initialize` is called. */
+export interface AdProvider {
+  /** Shows the consent form where one is required, then starts the network. Rejects when it is unreachable. */
+  initialize: () => Promise<AdNetworkStatus>;
+  /** Shows the consent form again. Requires `hasConsentForm`. */
+  requestConsentChange: () => Promise<AdNetworkStatus>;
+  Banner: ComponentType<AdBannerProps>;
+}
