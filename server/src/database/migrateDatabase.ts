@@ -1,0 +1,22 @@
+import path from 'node:path';
+import { runner } from 'node-pg-migrate';
+import { runWithClient } from './runWithClient';
+
+const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
+
+/** Applies the pending migrations in one transaction. Concurrent callers wait for each other. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  await runWithClient(databaseUrl, async (client) => {
+    // node-pg-migrate's own lock fails instead of waiting. Closing the connection releases this one.
+    await client.query("SELECT pg_advisory_lock(hashtext('migrations'))");
+    await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      noLock: true,
+      log: () => undefined,
+    });
+  });
+}
