@@ -1,0 +1,64 @@
+import { spellCallsign, type LookupMode } from '@callsign-lookup/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { layout } from './layout';
+import { accentColors, spacing } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type StationRowProps = Omit<TouchableProps, 'children'> & {
+  callsign: string;
+  mode?: LookupMode;
+  name?: string | null;
+  location?: string | null;
+  /** A short fact at the end of the first line, such as the license class. */
+  detail?: string | null;
+  /** Content under the text, such as a badge. `accessibleStatus` is its text equivalent. */
+  children?: ReactNode;
+  accessibleStatus?: string | null;
+};
+
+/** One station in a list. Its accessible name starts with the spelled callsign. */
+export function StationRow({
+  callsign,
+  mode = 'US',
+  name,
+  location,
+  detail,
+  children,
+  accessibleStatus,
+  style,
+  ...props
+}: StationRowProps) {
+  const description = [name, location].filter(Boolean).join(' · ');
+  return (
+    <Touchable
+      aria-label={[spellCallsign(callsign), name, location, detail, accessibleStatus]
+        .filter(Boolean)
+        .join(', ')}
+      style={[layout.bottomBorder, styles.row, style]}
+      {...props}
+    >
+      <View style={[layout.wrappingRow, layout.spaceBetween]}>
+        <AppText variant="callsign" style={[layout.shrink, { color: accentColors[mode] }]}>
+          {callsign}
+        </AppText>
+        {Boolean(detail) && (
+          <AppText variant="monoSmall" tone="muted" style={layout.shrink}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {description !== '' && (
+        <AppText variant="small" tone="secondary">
+          {description}
+        </AppText>
+      )}
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { AppText } from './AppText';
+import { fieldStyles } from './fieldStyles';
+import { layout } from './layout';
+import { colors, getMaxFontSizeMultiplier, MIN_TOUCH_TARGET, typography } from './tokens';
+import { useToneColor } from './tone';
+import { useAnnouncement } from './useAnnouncement';
+
+export type TextFieldProps = ComponentProps<typeof TextInput> & {
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
+  variant?: 'body' | 'mono' | 'callsign' | 'figure';
+  error?: string | null;
+  hint?: string;
+  /** Controls inside the frame, after the text. */
+  accessory?: ReactNode;
+};
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  variant = 'body',
+  error,
+  hint,
+  accessory,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const highlightColor = useToneColor(error ? 'error' : 'accent');
+  useAnnouncement(error);
+  // A line height shifts the text of a single-line input on iOS, so only the family and size are applied.
+  const font: { fontFamily?: string; fontSize: number } = typography[variant];
+  const footnote = error ?? hint;
+  return (
+    <View style={layout.tightStack}>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="label" tone="muted">
+          {label}
+        </AppText>
+      )}
+      <View style={[fieldStyles.frame, (isFocused || Boolean(error)) && { borderColor: highlightColor }]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={footnote}
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={getMaxFontSizeMultiplier(font.fontSize)}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={highlightColor}
+          style={[
+            fieldStyles.content,
+            styles.input,
+            { fontFamily: font.fontFamily, fontSize: font.fontSize },
+            style,
+          ]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {accessory}
+      </View>
+      {footnote !== undefined && (
+        <AppText variant="small" tone={error ? 'error' : 'secondary'}>
+          {footnote}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The frame's border is the focus indicator.
+  input: { minHeight: MIN_TOUCH_TARGET, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+});
