@@ -1,1 +1,1 @@
-export {};
+export { findZipCentre } from './findZipCentre';
