@@ -1,1 +1,6 @@
-export * from './addYears';
+export { addYears } from './addYears';
+export * from './assignment';
+export * from './callsignWeight';
+export { classifyCallsign, listEligibleClasses } from './classifyCallsign';
+export * from './licenseTerm';
+export { formatCount, isVanityPattern, listPatternCallsigns, validateVanityPattern } from './vanityPattern';

@@ -1,0 +1,106 @@
+import { normalizeCallsignText } from '../callsign/normalizeCallsignText';
+import type { OperatorClass } from '../records/operatorClass';
+import { listEligibleClasses, type CallsignRegion } from './classifyCallsign';
+import { countCallsigns, matchBlocks, type BlockMatch } from './matchBlocks';
+
+export const MAX_VANITY_CALLSIGN_COUNT = 50_000;
+
+export interface VanityPattern {
+  /** The normalized input, which parses to the same pattern. */
+  text: string;
+  blocks: BlockMatch[];
+}
+
+type VanityPatternValidation =
+  { isValid: true; pattern: VanityPattern } | { isValid: false; message: string; narrowerPatterns: string[] };
+
+const CALLSIGN_LENGTHS = [4, 5, 6];
+const MAX_NARROWER_PATTERN_COUNT = 4;
+
+/** Matches normalized text such as "1×2", "1X2INAREA4", "2BY1,4" and "2×2INTHEPACIFIC". */
+const FORMAT_QUERY =
+  /^([12])(?:[X×]|-?BY-?)([123])(?:[,:/-]?(?:IN)?(?:THE)?(?:(?:CALL)?AREA|DISTRICT)?(?:(\d)|(ALASKA|CARIBBEAN|PACIFIC)))?$/;
+
+/** Whether `text` is meant as a pattern: it has a wildcard, or names a format. */
+export function isVanityPattern(text: string): boolean {
+  const normalizedText = normalizeCallsignText(text);
+  return /[?*×]/.test(normalizedText) || FORMAT_QUERY.test(normalizedText);
+}
+
+function createRefusal(message: string, narrowerPatterns: string[] = []): VanityPatternValidation {
+  return { isValid: false, message, narrowerPatterns };
+}
+
+/** Fills in the fewest leading characters of `mask` that bring it within the limit. */
+function listNarrowerPatterns(mask: string, blocks: readonly BlockMatch[]): string[] {
+  const stems = blocks.flatMap(({ stem, suffixes }) =>
+    (stem + suffixes[0]!).length === mask.length ? stem : [],
+  );
+  const allBlocks = matchBlocks(mask);
+  for (const headLength of [1, 2, 3]) {
+    const heads = [...new Set(stems.map((stem) => stem.slice(0, headLength)))].filter(
+      (head) =>
+        countCallsigns(allBlocks.filter(({ stem }) => stem.startsWith(head))) <= MAX_VANITY_CALLSIGN_COUNT,
+    );
+    if (heads.length > 0) {
+      return heads.slice(0, MAX_NARROWER_PATTERN_COUNT).map((head) => head + mask.slice(head.length));
+    }
+  }
+  return [];
+}
+
+function validateMasks(
+  text: string,
+  masks: readonly string[],
+  region?: CallsignRegion,
+): VanityPatternValidation {
+  const blocks = masks.flatMap((mask) => matchBlocks(mask, region));
+  const callsignCount = countCallsigns(blocks);
+  if (callsignCount === 0) return createRefusal('The FCC assigns no vanity call that fits this pattern');
+  if (callsignCount <= MAX_VANITY_CALLSIGN_COUNT) return { isValid: true, pattern: { text, blocks } };
+  const narrowerPatterns = masks
+    .flatMap((mask) => listNarrowerPatterns(mask, blocks))
+    .slice(0, MAX_NARROWER_PATTERN_COUNT);
+  return createRefusal(
+    `That covers ${formatCount(callsignCount)} calls, and the limit is ${formatCount(MAX_VANITY_CALLSIGN_COUNT)}. ` +
+      `Fill in more characters, as in ${narrowerPatterns[0]!}`,
+    narrowerPatterns,
+  );
+}
+
+/** Formats 52413 as "52,413". */
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
+/** Reads a wildcard pattern (`K1??`, `W?ABC`, `*1AW`) or a format and call area ("1×2 in area 4"). */
+export function validateVanityPattern(input: string): VanityPatternValidation {
+  const text = normalizeCallsignText(input);
+  const [, prefixLength, suffixLength, digit, regionName] = FORMAT_QUERY.exec(text) ?? [];
+  if (prefixLength && suffixLength) {
+    const mask = '?'.repeat(Number(prefixLength)) + (digit ?? '?') + '?'.repeat(Number(suffixLength));
+    const region = digit ? 'contiguous' : (regionName?.toLowerCase() as CallsignRegion | undefined);
+    return validateMasks(text, [mask], region);
+  }
+  if (/[^A-Z0-9?*]/.test(text)) {
+    return createRefusal('Use letters, digits and ?, as in K1??, or a format, as in 1×2 in area 4');
+  }
+  const [head = '', tail, ...otherParts] = text.split('*');
+  if (otherParts.length > 0) return createRefusal('Use one * at most, and ? for each single character');
+  if (tail === undefined) return validateMasks(text, [text]);
+  const masks = CALLSIGN_LENGTHS.filter((length) => length >= head.length + tail.length).map(
+    (length) => head.padEnd(length - tail.length, '?') + tail,
+  );
+  return validateMasks(text, masks);
+}
+
+/** Lists, in ascending order, the callsigns of `pattern` that a holder of `operClass` may request. */
+export function listPatternCallsigns(
+  { blocks }: VanityPattern,
+  operClass: OperatorClass = 'Extra',
+): string[] {
+  return blocks
+    .filter(({ group }) => listEligibleClasses(group).includes(operClass))
+    .flatMap(({ stem, suffixes }) => suffixes.map((suffix) => stem + suffix))
+    .sort();
+}

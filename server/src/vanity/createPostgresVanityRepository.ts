@@ -1,0 +1,39 @@
+import type { LicenseDates } from '@callsign-lookup/core';
+import type { Pool } from 'pg';
+import { findArchiveTime } from '../fcc/ingestLog';
+import type { RequestCount, VanityRepository } from './VanityRepository';
+
+/** Reads only columns of the index `licenses_callsign`. */
+const FIND_CURRENT_LICENSES = `
+  SELECT DISTINCT ON (callsign) callsign, status,
+    to_char(expiry_date::timestamp, 'YYYY-MM-DD') AS "expiryDate",
+    to_char(cancellation_date::timestamp, 'YYYY-MM-DD') AS "cancellationDate",
+    to_char(last_action_date::timestamp, 'YYYY-MM-DD') AS "lastActionDate"
+  FROM licenses
+  WHERE callsign = ANY (string_to_array($1, ' '))
+  ORDER BY callsign, status = 'A' DESC, grant_date DESC NULLS LAST, id DESC`;
+
+const COUNT_PENDING_REQUESTS = `
+  SELECT callsign, to_char(receipt_date, 'YYYY-MM-DD') AS "receiptDate", count(*)::integer AS "applicationCount"
+  FROM vanity_requests
+  WHERE callsign = ANY ($1)
+  GROUP BY callsign, receipt_date
+  ORDER BY receipt_date`;
+
+export function createPostgresVanityRepository(pool: Pool): VanityRepository {
+  return {
+    findArchiveTime: (dataset) => findArchiveTime(pool, dataset),
+
+    async findCurrentLicenses(callsigns) {
+      const { rows } = await pool.query<LicenseDates & { callsign: string }>(FIND_CURRENT_LICENSES, [
+        callsigns.join(' '),
+      ]);
+      return new Map(rows.map((license) => [license.callsign, license]));
+    },
+
+    async countPendingRequests(callsigns) {
+      const { rows } = await pool.query<RequestCount>(COUNT_PENDING_REQUESTS, [callsigns]);
+      return rows;
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import {
+  toFccDate,
+  vanitySearchQuerySchema,
+  type VanityApplicationsResponse,
+  type VanitySearchResponse,
+} from '@callsign-lookup/core';
+import { Router } from 'express';
+import { ApiError } from '../http/ApiError';
+import { parseCallsignParameter } from '../http/parseCallsignParameter';
+import { parseRequest } from '../http/parseRequest';
+import { searchCallsigns } from './searchCallsigns';
+import type { VanityRepository } from './VanityRepository';
+
+/** Before its first ingest each route is a 503: an empty table would report every callsign as unclaimed. */
+export function createVanityRouter(repository: VanityRepository, getTime: () => number = Date.now): Router {
+  return Router()
+    .get('/vanity/search', async (request, response) => {
+      const query = parseRequest(vanitySearchQuerySchema, request.query);
+      const [licensesTime, applicationsTime] = await Promise.all([
+        repository.findArchiveTime('licenses'),
+        repository.findArchiveTime('applications'),
+      ]);
+      if (!licensesTime) throw new ApiError('unavailable', 'no FCC license archive is loaded');
+      response.json({
+        ...(await searchCallsigns(repository, query, toFccDate(getTime()))),
+        updatedAt: licensesTime.toISOString(),
+        applicationsUpdatedAt: applicationsTime?.toISOString() ?? null,
+      } satisfies VanitySearchResponse);
+    })
+    .get('/vanity/applications/:call', async (request, response) => {
+      const { baseCallsign } = parseCallsignParameter(request.params.call);
+      const applicationsTime = await repository.findArchiveTime('applications');
+      if (!applicationsTime) throw new ApiError('unavailable', 'no FCC application archive is loaded');
+      const requestCounts = await repository.countPendingRequests([baseCallsign]);
+      response.json({
+        receipts: requestCounts.map(({ receiptDate, applicationCount }) => ({
+          receiptDate,
+          applicationCount,
+        })),
+        updatedAt: applicationsTime.toISOString(),
+      } satisfies VanityApplicationsResponse);
+    });
+}
