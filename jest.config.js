@@ -16,7 +16,8 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpSafeArea.js'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|tinybase|d3-|internmap))',

@@ -1,0 +1,42 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { MapScreen } from '../features/map/MapScreen';
+import { BandOutlookScreen } from '../features/outlook/BandOutlookScreen';
+import { useCountryTableRefresh } from '../features/prefix/useCountryTableRefresh';
+import { PropagationGuideScreen } from '../features/propagation/PropagationGuideScreen';
+import type { StackParams } from '../features/routes';
+import { StationScreen } from '../features/station/StationScreen';
+import { CallsignResearchScreen } from '../features/vanity/CallsignResearchScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerBackTitle: 'Back',
+  headerBackButtonDisplayMode: 'minimal',
+};
+
+export function RootStack() {
+  useCountryTableRefresh();
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Screen name="Station" component={StationScreen} />
+      <Stack.Screen name="Map" component={MapScreen} />
+      <Stack.Screen name="BandOutlook" component={BandOutlookScreen} options={{ title: 'Band outlook' }} />
+      <Stack.Screen
+        name="PropagationGuide"
+        component={PropagationGuideScreen}
+        options={{ title: 'Band conditions' }}
+      />
+      <Stack.Screen
+        name="CallsignResearch"
+        component={CallsignResearchScreen}
+        options={{ title: 'Callsign research' }}
+      />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,58 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Star from 'lucide-react-native/icons/star';
+import { StyleSheet, View } from 'react-native';
+import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
+import { HistoryScreen } from '../features/history/HistoryScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
+import type { TabParams } from '../features/routes';
+import { SearchScreen } from '../features/search/SearchScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { Icon } from '../ui/Icon';
+import { accentColors, colors } from '../ui/tokens';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const styles = StyleSheet.create({
+  tabBar: { backgroundColor: colors.panel },
+  label: { fontSize: 11 },
+  selectionMark: { position: 'absolute', top: -6, width: 36, height: 2, backgroundColor: accentColors.US },
+});
+
+const SCREEN_OPTIONS: BottomTabNavigationOptions = {
+  headerShown: false,
+  tabBarHideOnKeyboard: true,
+  tabBarInactiveTintColor: colors.textMuted,
+  tabBarLabelPosition: 'below-icon',
+  // Five enlarged labels do not fit a phone's width. The system tab bar of iOS does not scale them either.
+  tabBarAllowFontScaling: false,
+  tabBarLabelStyle: styles.label,
+  tabBarStyle: styles.tabBar,
+};
+
+function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => (
+      <>
+        {focused && <View style={styles.selectionMark} />}
+        <Icon icon={icon} tone={focused ? 'accent' : 'muted'} size={22} />
+      </>
+    ),
+  };
+}
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Tabs.Screen name="Home" component={HomeScreen} options={createTabOptions(RadioTower)} />
+      <Tabs.Screen name="Search" component={SearchScreen} options={createTabOptions(Search)} />
+      <Tabs.Screen name="Favorites" component={FavoritesScreen} options={createTabOptions(Star)} />
+      <Tabs.Screen name="History" component={HistoryScreen} options={createTabOptions(Clock)} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} options={createTabOptions(SlidersHorizontal)} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { colors, MAX_CONTENT_WIDTH, spacing } from './tokens';
+
+const ACTIVATION_DISTANCE = 12;
+const DELETION_DISTANCE = 110;
+const SETTLE_DURATION_MS = 160;
+
+/** Calls `onDelete` after a swipe to the left. The caller supplies an equivalent that needs no gesture. */
+export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }) {
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  const gesture = usePanGesture({
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => setIsSwiping(true),
+    onUpdate: ({ translationX }) => translateX.setValue(Math.min(0, translationX)),
+    onDeactivate: ({ translationX, canceled }) => {
+      const isDeletion = !canceled && translationX <= -DELETION_DISTANCE;
+      Animated.timing(translateX, {
+        toValue: isDeletion ? -MAX_CONTENT_WIDTH : 0,
+        duration: SETTLE_DURATION_MS,
+        useNativeDriver: false,
+      }).start(() => (isDeletion ? onDelete() : setIsSwiping(false)));
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        {isSwiping && (
+          <View aria-hidden style={[StyleSheet.absoluteFill, layout.row, styles.underlay]}>
+            <AppText variant="heading" tone="onAccent">
+              Delete
+            </AppText>
+            <Icon icon={Trash} tone="onAccent" />
+          </View>
+        )}
+        {/* Without pointer events, the release that ends a swipe is not also a press on the row. */}
+        <Animated.View
+          style={[styles.content, { transform: [{ translateX }] }, isSwiping && styles.swipingContent]}
+        >
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
+  underlay: { justifyContent: 'flex-end', paddingHorizontal: spacing.md, backgroundColor: colors.error },
+  content: { backgroundColor: colors.background },
+  swipingContent: { pointerEvents: 'none' },
+});
