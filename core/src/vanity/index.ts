@@ -1,6 +1,6 @@
 export { addYears } from './addYears';
 export * from './assignment';
 export * from './callsignWeight';
-export { classifyCallsign, listEligibleClasses } from './classifyCallsign';
+export { classifyCallsign, listEligibleClasses, type CallsignBlock } from './classifyCallsign';
 export * from './licenseTerm';
 export { formatCount, isVanityPattern, listPatternCallsigns, validateVanityPattern } from './vanityPattern';

@@ -1,0 +1,50 @@
+import {
+  formatCalendarDate,
+  hasLicenseEnded,
+  spellCallsign,
+  type LicenseDetail,
+} from '@callsign-lookup/core';
+import { View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { Badge } from '../../ui/Badge';
+import { layout } from '../../ui/layout';
+import { LinkRow } from '../../ui/LinkRow';
+import { useAppNavigation } from '../routes';
+import { describeLicenseStatus } from './describeLicenseStatus';
+
+/** One license: its holder, term and status, and a link to the callsign that replaced it. */
+export function HolderEntry({ license }: { license: LicenseDetail }) {
+  const navigation = useAppNavigation();
+  const { name, operClass, city, state, grantDate, expiryDate, status, successorCallsign } = license;
+  const location = [city, state].filter(Boolean).join(', ');
+  return (
+    <View>
+      <View accessible style={layout.tightStack}>
+        <View style={layout.row}>
+          <Badge
+            label={describeLicenseStatus(license)}
+            tone={hasLicenseEnded(status) ? 'secondary' : 'accent'}
+          />
+        </View>
+        <View>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="small" tone="secondary">
+            {[operClass, location].filter(Boolean).join(' · ')}
+          </AppText>
+          {grantDate !== null && expiryDate !== null && (
+            <AppText variant="small" tone="secondary">
+              {`Latest term: ${formatCalendarDate(grantDate)} to ${formatCalendarDate(expiryDate)}`}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {successorCallsign !== null && (
+        <LinkRow
+          title={`Moved to ${successorCallsign}`}
+          aria-label={`Moved to ${spellCallsign(successorCallsign)}`}
+          onPress={() => navigation.push('Station', { callsign: successorCallsign, mode: 'US' })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  classifyCallsign,
+  computeGracePeriodEnd,
+  computeTermPhase,
+  formatCalendarDate,
+  type CalendarDate,
+  type VanityCallsign,
+} from '@callsign-lookup/core';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { Badge } from '../../ui/Badge';
+import { layout } from '../../ui/layout';
+import { StationRow } from '../../ui/StationRow';
+import { useAppNavigation } from '../routes';
+import { formatQuantity, NOT_IN_RECORDS } from './vanityMessages';
+
+const STATE_TONES = { assigned: 'muted', waiting: 'warning', notInRecords: 'primary' } as const;
+
+function describeState({ state, expiryDate, reassignmentDate }: VanityCallsign, today: CalendarDate): string {
+  if (state === 'notInRecords') return NOT_IN_RECORDS;
+  if (state === 'waiting' && reassignmentDate !== null)
+    return `Waiting period until ${formatCalendarDate(reassignmentDate)} (estimate)`;
+  if (expiryDate === null) return 'Assigned';
+  switch (computeTermPhase(expiryDate, today)) {
+    case 'gracePeriod':
+      return `Assigned, grace period until ${formatCalendarDate(computeGracePeriodEnd(expiryDate))}`;
+    case 'lapsed':
+      return 'Assigned, still listed after its grace period';
+    default:
+      return `Assigned, expires ${formatCalendarDate(expiryDate)}`;
+  }
+}
+
+interface PatternRowProps {
+  result: VanityCallsign;
+  today: CalendarDate;
+}
+
+export const PatternRow = memo(function PatternRow({ result, today }: PatternRowProps) {
+  const navigation = useAppNavigation();
+  const { callsign, state, morseWeight, pendingApplicationCount } = result;
+  const classification = classifyCallsign(callsign);
+  const stateText = describeState(result, today);
+  const applicationsText =
+    pendingApplicationCount > 0 && formatQuantity(pendingApplicationCount, 'pending application');
+  const addressText =
+    classification.isAssignable &&
+    classification.requiredAddress !== null &&
+    `Needs an address in ${classification.requiredAddress}`;
+  return (
+    <StationRow
+      callsign={callsign}
+      detail={`Morse weight ${morseWeight}`}
+      accessibleStatus={[stateText, applicationsText, addressText].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('CallsignResearch', { callsign })}
+    >
+      <View style={layout.wrappingRow}>
+        <AppText variant="small" tone={STATE_TONES[state]} style={layout.shrink}>
+          {stateText}
+        </AppText>
+        {applicationsText !== false && <Badge label={applicationsText} tone="warning" />}
+        {addressText !== false && <Badge label={addressText} />}
+      </View>
+    </StationRow>
+  );
+});

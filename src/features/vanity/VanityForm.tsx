@@ -1,0 +1,86 @@
+import { spellCallsign } from '@callsign-lookup/core';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ComponentRef } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Button } from '../../ui/Button';
+import { CallsignField } from '../../ui/CallsignField';
+import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
+import { spacing } from '../../ui/tokens';
+import { FormatDialog } from './FormatDialog';
+import { parseVanityInput, type InvalidInput, type VanityInput } from './parseVanityInput';
+
+interface VanityFormProps {
+  invalidInput: InvalidInput | null;
+  /** Receives `null` when the text is edited, so that no result stays under a different callsign. */
+  onInput: (input: VanityInput | null) => void;
+}
+
+export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
+  const [text, setText] = useState('');
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const fieldRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  function editText(editedText: string) {
+    setText(editedText);
+    onInput(null);
+  }
+
+  function submitText(submittedText: string) {
+    const input = parseVanityInput(submittedText);
+    if (input.kind !== 'invalid') Keyboard.dismiss();
+    setText(submittedText.toUpperCase());
+    setIsDialogOpen(false);
+    onInput(input);
+  }
+
+  function clearText() {
+    editText('');
+    fieldRef.current?.focus();
+  }
+
+  function openDialog() {
+    Keyboard.dismiss();
+    setIsDialogOpen(true);
+  }
+
+  return (
+    <View style={styles.form}>
+      <CallsignField
+        ref={fieldRef}
+        label="Vanity call or pattern"
+        placeholder="K1ABC or K1??"
+        value={text}
+        error={invalidInput?.message}
+        submitBehavior="submit"
+        accessory={text !== '' && <IconButton icon={X} label="Clear" tone="muted" onPress={clearText} />}
+        onChangeText={editText}
+        onSubmitEditing={() => submitText(text)}
+      />
+      {invalidInput !== null && invalidInput.suggestions.length > 0 && (
+        <View style={[layout.wrappingRow, styles.buttons]}>
+          {invalidInput.suggestions.map((suggestion) => (
+            <Button
+              key={suggestion}
+              label={`Try ${suggestion}`}
+              aria-label={`Try ${spellCallsign(suggestion).replaceAll('?', 'question mark')}`}
+              style={styles.button}
+              onPress={() => submitText(suggestion)}
+            />
+          ))}
+        </View>
+      )}
+      <View style={[layout.wrappingRow, styles.buttons]}>
+        <Button variant="primary" label="Check" style={styles.button} onPress={() => submitText(text)} />
+        <Button label="Browse by format" style={styles.button} onPress={openDialog} />
+      </View>
+      {isDialogOpen && <FormatDialog onSubmit={submitText} onClose={() => setIsDialogOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.sm },
+  buttons: { rowGap: spacing.sm },
+  button: { flexGrow: 1 },
+});
