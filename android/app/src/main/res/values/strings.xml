@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CallsignLookup</string>
+    <string name="app_name">Callsign Lookup</string>
 </resources>
