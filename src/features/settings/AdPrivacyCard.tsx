@@ -1,0 +1,59 @@
+import { useDeviceStore, useSetting } from '../../store/hooks';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { LinkRow } from '../../ui/LinkRow';
+import { Notice } from '../../ui/Notice';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useAds } from '../ads/AdsProvider';
+
+const CONSENT_OPTIONS = [
+  { value: 'denied', label: 'Decline' },
+  { value: 'granted', label: 'Allow' },
+] as const;
+
+const CONSENT_DESCRIPTIONS = {
+  unknown: 'Ads are not personalised unless you allow it.',
+  denied: 'Ads are not personalised.',
+  granted: 'Ads may be based on your interests. Choose Decline to withdraw your consent at once.',
+};
+
+export function AdPrivacyCard() {
+  const { settings } = useDeviceStore();
+  const consent = useSetting('adConsent');
+  const { entitlement, consentForm } = useAds();
+  const isAdFree = entitlement.status === 'owned';
+
+  return (
+    <Card title="Ad privacy">
+      {(!isAdFree || consent === 'granted') && (
+        <>
+          <AppText>Personalised ads</AppText>
+          <SegmentedControl
+            label="Personalised ads"
+            options={CONSENT_OPTIONS}
+            value={consent}
+            onChange={(adConsent) => settings.update({ adConsent })}
+          />
+        </>
+      )}
+      <AppText variant="small" tone="secondary">
+        {isAdFree ? 'The app no longer contacts the ad network.' : CONSENT_DESCRIPTIONS[consent]}
+      </AppText>
+      {consentForm && (
+        <LinkRow
+          title="Ad partner choices"
+          subtitle="Review the consent form for your region"
+          disabled={consentForm.isPending}
+          onPress={() => consentForm.mutate()}
+        />
+      )}
+      {consentForm?.isError && (
+        <Notice
+          tone="error"
+          title="Consent form unavailable"
+          message="Check your connection and try again."
+        />
+      )}
+    </Card>
+  );
+}

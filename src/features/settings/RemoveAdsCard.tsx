@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { usePlatform } from '../../platform/PlatformContext';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useAds } from '../ads/AdsProvider';
+import { PurchaseNotice } from './PurchaseNotice';
+
+export function RemoveAdsCard() {
+  const { purchases } = usePlatform();
+  const { entitlement, buyAdRemoval, restorePurchases } = useAds();
+  const isAdFree = entitlement.status === 'owned';
+  const isFocused = useIsFocused();
+  const { data: price } = useQuery({
+    queryKey: ['adRemovalPrice'],
+    queryFn: () => purchases.fetchPrice(),
+    enabled: isFocused && !isAdFree,
+  });
+  const storeRequest = useMutation({
+    mutationFn: (action: 'buy' | 'restore') => (action === 'buy' ? buyAdRemoval() : restorePurchases()),
+  });
+
+  const getActionProps = (action: 'buy' | 'restore') => ({
+    disabled: storeRequest.isPending,
+    isBusy: storeRequest.isPending && storeRequest.variables === action,
+    onPress: () => storeRequest.mutate(action),
+  });
+
+  return (
+    <Card title="Ads">
+      <AppText variant="small" tone="secondary">
+        {isAdFree
+          ? 'This app is ad-free. Thank you for your support, and 73.'
+          : 'One purchase removes ads for good. There is no subscription, and every feature stays free.'}
+      </AppText>
+      {!isAdFree && (
+        <Button
+          variant="primary"
+          label={price === undefined ? 'Remove Ads' : `Remove Ads · ${price}`}
+          {...getActionProps('buy')}
+        />
+      )}
+      <Button label="Restore Purchases" {...getActionProps('restore')} />
+      <PurchaseNotice
+        entitlement={entitlement}
+        outcome={storeRequest.isError ? 'unavailable' : storeRequest.data}
+      />
+    </Card>
+  );
+}
