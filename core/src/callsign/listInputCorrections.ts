@@ -8,7 +8,7 @@ const LOOK_ALIKES: Readonly<Record<string, string>> = { O: '0', 0: 'O', I: '1', 
  * or else with one look-alike character replaced (WIAW, KOABC, 0H2BH).
  */
 export function listInputCorrections(text: string): string[] {
-  const strippedText = normalizeCallsignText(text).replace(/[^A-Z0-9/]/g, '');
+  const strippedText = normalizeCallsignText(text).replace(/[^A-Z0-9/?*]/g, '');
   if (strippedText.length > MAX_CALLSIGN_LENGTH) return [];
   const parsed = parseCallsign(text) ?? parseCallsign(strippedText);
   if (parsed) return [parsed.callsign];

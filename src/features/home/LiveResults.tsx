@@ -1,0 +1,55 @@
+import {
+  isCallsignPattern,
+  isUsCallsign,
+  normalizeCallsignText,
+  validateCallsignInput,
+  validateCallsignPattern,
+  type LookupMode,
+} from '@callsign-lookup/core';
+import { memo } from 'react';
+import { Button } from '../../ui/Button';
+import { AccentProvider } from '../../ui/tone';
+import { PatternMatches } from './PatternMatches';
+import { Suggestions } from './Suggestions';
+
+/** Two to six characters that can start a US callsign. Other text has no suggestions, so it sends no request. */
+const SUGGESTION_PREFIX = /^[AKNW][A-Z0-9]{1,5}$/;
+
+interface LiveResultsProps {
+  text: string;
+  mode: LookupMode;
+  onModeChange: (mode: LookupMode) => void;
+  /** Looks up `callsign` in the selected VFO. */
+  onLookUp: (callsign: string) => void;
+}
+
+/** What the field's text leads to before it is submitted: suggestions, wildcard matches or the other VFO. */
+export const LiveResults = memo(function LiveResults({
+  text,
+  mode,
+  onModeChange,
+  onLookUp,
+}: LiveResultsProps) {
+  if (isCallsignPattern(text)) {
+    const validation = validateCallsignPattern(text);
+    if (!validation.isValid) return null;
+    if (mode === 'US') return <PatternMatches pattern={validation.pattern} />;
+    return <Button label="Match US licenses in VFO A" onPress={() => onModeChange('US')} />;
+  }
+  if (mode === 'DX') return null;
+
+  const validation = validateCallsignInput(text);
+  if (validation.isValid && !isUsCallsign(validation.parsed.callsign)) {
+    const lookUpInDx = () => {
+      onModeChange('DX');
+      onLookUp(validation.parsed.callsign);
+    };
+    return (
+      <AccentProvider mode="DX">
+        <Button variant="primary" label="Look up in VFO B (DX)" onPress={lookUpInDx} />
+      </AccentProvider>
+    );
+  }
+  const prefix = normalizeCallsignText(text);
+  return SUGGESTION_PREFIX.test(prefix) ? <Suggestions prefix={prefix} onSelect={onLookUp} /> : null;
+});

@@ -1,0 +1,65 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ComponentRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { CallsignField } from '../../ui/CallsignField';
+import { IconButton } from '../../ui/IconButton';
+import { BORDER_RADIUS, BORDER_WIDTH } from '../../ui/tokens';
+import { useToneColor } from '../../ui/tone';
+
+/** A longer text changes to a smaller font, so that a compound callsign stays in view on a narrow phone. */
+const MAX_LARGE_TEXT_LENGTH = 11;
+
+interface LookupFieldProps {
+  text: string;
+  error: string | null;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+  onFocusChange: (isFocused: boolean) => void;
+}
+
+export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange }: LookupFieldProps) {
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const accentColor = useToneColor('accent');
+
+  function clearText() {
+    onChangeText('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <CallsignField
+      ref={inputRef}
+      label="Callsign"
+      isLabelHidden
+      placeholder="Callsign"
+      variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'callsign' : 'figure'}
+      style={[styles.input, { color: accentColor }]}
+      value={text}
+      error={error}
+      onChangeText={onChangeText}
+      // The keyboard stays open after a rejected submission, so that the text can be corrected.
+      submitBehavior="submit"
+      onSubmitEditing={onSubmit}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
+      accessory={
+        <>
+          {text !== '' && <IconButton icon={X} label="Clear" tone="secondary" onPress={clearText} />}
+          <IconButton
+            icon={ArrowRight}
+            label="Look up"
+            tone="onAccent"
+            style={[styles.submitButton, { backgroundColor: accentColor }]}
+            onPress={onSubmit}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 56, paddingRight: 0 },
+  submitButton: { marginRight: 6, borderRadius: BORDER_RADIUS - 2 * BORDER_WIDTH },
+});

@@ -1,0 +1,100 @@
+import {
+  isCallsignPattern,
+  validateCallsignInput,
+  validateCallsignPattern,
+  type LookupMode,
+} from '@callsign-lookup/core';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDeviceStore, useSetting } from '../../store/hooks';
+import { AppText } from '../../ui/AppText';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { spacing } from '../../ui/tokens';
+import { AccentProvider } from '../../ui/tone';
+import { useAppNavigation } from '../routes';
+import { InputCorrections } from './InputCorrections';
+import { LiveResults } from './LiveResults';
+import { LookupField } from './LookupField';
+import { PrefixReadout } from './PrefixReadout';
+
+const VFO_OPTIONS = [
+  { value: 'US', label: 'VFO A (US)' },
+  { value: 'DX', label: 'VFO B (DX)' },
+] as const;
+
+const HINTS: Record<LookupMode, string> = {
+  US: 'Missed part of a call? Type ? for one character or * for several, as in K1?BC.',
+  DX: 'Any call in the world, portable ones too. The country and zones show without a signal.',
+};
+
+/** Holds the typed text, so that a keystroke renders nothing else on Home. */
+export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: boolean) => void }) {
+  const navigation = useAppNavigation();
+  const { settings } = useDeviceStore();
+  const mode = useSetting('lastVfo');
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  // Rows render after the frame that shows the keystroke and its prefix answer.
+  const deferredText = useDeferredValue(text);
+
+  const selectMode = useCallback(
+    (lastVfo: LookupMode) => {
+      settings.update({ lastVfo });
+      setError(null);
+    },
+    [settings],
+  );
+
+  const changeText = useCallback((newText: string) => {
+    setText(newText);
+    setError(null);
+  }, []);
+
+  const lookUpCallsign = useCallback(
+    (callsign: string) => {
+      Keyboard.dismiss();
+      changeText('');
+      navigation.navigate('Station', { callsign, mode: settings.get('lastVfo') });
+    },
+    [changeText, navigation, settings],
+  );
+
+  function submitText() {
+    const isPattern = mode === 'US' && isCallsignPattern(text);
+    const validation = isPattern ? validateCallsignPattern(text) : validateCallsignInput(text);
+    if (!validation.isValid) setError(validation.message);
+    else if ('parsed' in validation) lookUpCallsign(validation.parsed.callsign);
+    else Keyboard.dismiss();
+  }
+
+  const hint = (
+    <AppText variant="small" tone="muted">
+      {HINTS[mode]}
+    </AppText>
+  );
+  return (
+    <AccentProvider mode={mode}>
+      <View style={styles.panel}>
+        <SegmentedControl label="Lookup mode" options={VFO_OPTIONS} value={mode} onChange={selectMode} />
+        <LookupField
+          text={text}
+          error={error}
+          onChangeText={changeText}
+          onSubmit={submitText}
+          onFocusChange={onFocusChange}
+        />
+        {error !== null && <InputCorrections text={text} onSelect={lookUpCallsign} />}
+        <View style={styles.readout}>
+          {text === '' ? hint : <PrefixReadout text={text} fallback={hint} />}
+        </View>
+        <LiveResults text={deferredText} mode={mode} onModeChange={selectMode} onLookUp={lookUpCallsign} />
+      </View>
+    </AccentProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
+  // The height of a prefix answer, so that nothing below moves when one replaces the hint.
+  readout: { minHeight: 56, justifyContent: 'center' },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { layout } from '../../ui/layout';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useCountryTable } from '../prefix/useCountryTable';
+import { describeTypedCallsign } from './describeTypedCallsign';
+import { useDebouncedValue } from './useDebouncedValue';
+
+/** The entity, continent and zones of the text being typed, or `fallback` while its prefix says nothing. */
+export function PrefixReadout({ text, fallback }: { text: string; fallback: ReactNode }) {
+  const description = describeTypedCallsign(text, useCountryTable());
+  const accessibleLabel =
+    description &&
+    `Estimate from the prefix: ${[description.title, description.areaName, ...description.details].filter(Boolean).join(', ')}`;
+  useAnnouncement(useDebouncedValue(accessibleLabel));
+  if (!description || !accessibleLabel) return fallback;
+
+  const { flag, title, areaName, details } = description;
+  return (
+    <View accessible role="img" aria-label={accessibleLabel} testID="prefix-readout" style={layout.row}>
+      {flag !== '' && <AppText variant="figure">{flag}</AppText>}
+      <View style={layout.fill}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="monoSmall" tone="accent">
+          {details.join(' · ')}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {areaName === null ? 'Estimate from the prefix' : `Estimate: ${areaName}`}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import {
+  CONTINENT_NAMES,
+  isOnLand,
+  parseCallsign,
+  resolvePartialCallsign,
+  type CountryTable,
+} from '@callsign-lookup/core';
+
+interface PrefixDescription {
+  flag: string;
+  title: string;
+  areaName: string | null;
+  details: string[];
+}
+
+/** Returns what the prefix of `text` says, or `null` while it says nothing. */
+export function describeTypedCallsign(text: string, table: CountryTable): PrefixDescription | null {
+  const info = resolvePartialCallsign(text, table);
+  if (info) {
+    const { flag, dxccName, areaName, continent, cqZone, ituZone } = info;
+    // Until a digit follows the prefix, the zones are only the entity's defaults: W alone would read CQ 5.
+    const zones = /.\d/.test(text) ? [`CQ ${cqZone}`, `ITU ${ituZone}`] : [];
+    return { flag, title: dxccName, areaName, details: [CONTINENT_NAMES[continent], ...zones] };
+  }
+  const operation = parseCallsign(text)?.operation;
+  if (operation === undefined) return null;
+  if (isOnLand(operation)) {
+    return { flag: '', title: 'Unknown prefix', areaName: null, details: ['Check the first characters'] };
+  }
+  const title = operation === 'maritimeMobile' ? 'Maritime mobile' : 'Aeronautical mobile';
+  return { flag: '', title, areaName: null, details: ['No DXCC entity'] };
+}

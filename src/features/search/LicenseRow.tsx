@@ -1,0 +1,21 @@
+import type { LicenseSummary } from '@callsign-lookup/core';
+import { memo } from 'react';
+import { StationRow } from '../../ui/StationRow';
+
+interface LicenseRowProps {
+  license: LicenseSummary;
+  onSelect: (callsign: string) => void;
+}
+
+export const LicenseRow = memo(function LicenseRow({ license, onSelect }: LicenseRowProps) {
+  return (
+    <StationRow
+      testID="license-row"
+      callsign={license.callsign}
+      name={license.name}
+      location={[license.city, license.state].filter(Boolean).join(', ')}
+      detail={license.operClass}
+      onPress={() => onSelect(license.callsign)}
+    />
+  );
+});

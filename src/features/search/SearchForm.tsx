@@ -1,0 +1,106 @@
+import { OPERATOR_CLASSES, searchQuerySchema, US_STATES, type SearchQuery } from '@callsign-lookup/core';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { z } from 'zod';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
+import { SelectField } from '../../ui/SelectField';
+import { TextField } from '../../ui/TextField';
+import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+const EMPTY_VALUES = { name: '', city: '', state: '', zip: '', operClass: '' };
+const STATE_OPTIONS = [
+  { value: '', label: 'Any state' },
+  ...US_STATES.map(({ code, name }) => ({ value: code, label: `${name} (${code})` })),
+];
+const CLASS_OPTIONS = [
+  { value: '', label: 'Any class' },
+  ...OPERATOR_CLASSES.map((operClass) => ({ value: operClass, label: operClass })),
+];
+/** Two fields share a row where both fit at these widths, multiplied by the system text size. */
+const WIDE_FIELD_WIDTH = 150;
+const NARROW_FIELD_WIDTH = 120;
+
+type FieldName = keyof typeof EMPTY_VALUES;
+
+/** `onSearch` receives `null` when the form is cleared. */
+export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null) => void }) {
+  const [values, setValues] = useState(EMPTY_VALUES);
+  const [errors, setErrors] = useState<z.core.$ZodFlattenedError<SearchQuery> | null>(null);
+  const { fontScale } = useWindowDimensions();
+  const formError = errors?.formErrors[0];
+  useAnnouncement(formError);
+
+  function submitForm() {
+    const result = searchQuerySchema.safeParse(values);
+    setErrors(result.success ? null : z.flattenError(result.error));
+    Keyboard.dismiss();
+    if (result.success) onSearch(result.data);
+  }
+
+  function clearForm() {
+    setValues(EMPTY_VALUES);
+    setErrors(null);
+    onSearch(null);
+  }
+
+  const createChangeHandler = (name: FieldName) => (value: string) => {
+    setValues((currentValues) => ({ ...currentValues, [name]: value }));
+    setErrors(null);
+  };
+  const getSelectProps = (name: FieldName) => ({ value: values[name], onChange: createChangeHandler(name) });
+  const getTextProps = (name: FieldName) =>
+    ({
+      value: values[name],
+      error: errors?.fieldErrors[name]?.[0],
+      autoCapitalize: 'words',
+      autoComplete: 'off',
+      enterKeyHint: 'search',
+      onChangeText: createChangeHandler(name),
+      onSubmitEditing: submitForm,
+    }) as const;
+  const wideColumn = [styles.wideColumn, { flexBasis: WIDE_FIELD_WIDTH * fontScale }];
+  const narrowColumn = [styles.narrowColumn, { flexBasis: NARROW_FIELD_WIDTH * fontScale }];
+
+  return (
+    <View style={layout.stack}>
+      <TextField label="Name" placeholder="Person or club" {...getTextProps('name')} />
+      <View style={styles.fieldRow}>
+        <View style={wideColumn}>
+          <TextField label="City" {...getTextProps('city')} />
+        </View>
+        <View style={narrowColumn}>
+          <TextField label="ZIP" inputMode="numeric" {...getTextProps('zip')} />
+        </View>
+      </View>
+      <View style={styles.fieldRow}>
+        <View style={wideColumn}>
+          <SelectField label="State" options={STATE_OPTIONS} {...getSelectProps('state')} />
+        </View>
+        <View style={narrowColumn}>
+          <SelectField label="Class" options={CLASS_OPTIONS} {...getSelectProps('operClass')} />
+        </View>
+      </View>
+      {formError !== undefined && <AppText tone="error">{formError}</AppText>}
+      <View style={styles.fieldRow}>
+        <Button
+          variant="primary"
+          icon={Search}
+          label="Search"
+          style={styles.wideColumn}
+          onPress={submitForm}
+        />
+        <Button label="Clear" onPress={clearForm} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  wideColumn: { flexGrow: 2, flexShrink: 1 },
+  narrowColumn: { flexGrow: 1, flexShrink: 1 },
+});
