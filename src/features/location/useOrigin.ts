@@ -1,0 +1,29 @@
+import { decodeLocator, encodeLocator, type Position } from '@callsign-lookup/core';
+import { useMemo } from 'react';
+import { useSetting } from '../../store/hooks';
+import { useDeviceLocation } from './DeviceLocationContext';
+
+/** The start of every path. No part of it may be stored, sent, logged, shared or put in route parameters. */
+export interface Origin {
+  position: Position;
+  grid: string;
+  source: 'device' | 'myGrid';
+}
+
+/** Returns the device as an origin, whether or not "My grid square" overrides it. */
+export function useDeviceOrigin(): Origin | null {
+  const location = useDeviceLocation();
+  const position = location.status === 'located' ? location.position : null;
+  return useMemo(() => position && { position, grid: encodeLocator(position), source: 'device' }, [position]);
+}
+
+/** "My grid square" has priority, because the antenna of a remote station is not where the device is. */
+export function useOrigin(): Origin | null {
+  const deviceOrigin = useDeviceOrigin();
+  const grid = useSetting('myGrid') ?? '';
+  const gridOrigin = useMemo((): Origin | null => {
+    const position = decodeLocator(grid);
+    return position && { position, grid, source: 'myGrid' };
+  }, [grid]);
+  return gridOrigin ?? deviceOrigin;
+}
