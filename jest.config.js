@@ -20,7 +20,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|tinybase|d3-|internmap))',
+        'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|tinybase|uuid|d3-|internmap))',
       ],
     },
   ],

@@ -9,6 +9,7 @@ import { PropagationGuideScreen } from '../features/propagation/PropagationGuide
 import type { StackParams } from '../features/routes';
 import { StationScreen } from '../features/station/StationScreen';
 import { CallsignResearchScreen } from '../features/vanity/CallsignResearchScreen';
+import { StationAccent } from './StationAccent';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -25,8 +26,10 @@ export function RootStack() {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Station" component={StationScreen} />
-      <Stack.Screen name="Map" component={MapScreen} />
-      <Stack.Screen name="BandOutlook" component={BandOutlookScreen} options={{ title: 'Band outlook' }} />
+      <Stack.Group screenLayout={({ children }) => <StationAccent>{children}</StationAccent>}>
+        <Stack.Screen name="Map" component={MapScreen} />
+        <Stack.Screen name="BandOutlook" component={BandOutlookScreen} options={{ title: 'Band outlook' }} />
+      </Stack.Group>
       <Stack.Screen
         name="PropagationGuide"
         component={PropagationGuideScreen}

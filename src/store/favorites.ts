@@ -5,7 +5,8 @@ import {
   type StationRecord,
 } from '@callsign-lookup/core';
 import { z } from 'zod';
-import { createEntryId, getStationRowId } from './stationKey';
+import { createEntryId } from './createEntryId';
+import { getStationRowId } from './stationKey';
 import { createTable, type TableDependencies } from './table';
 
 const favoriteSchema = z.object({

@@ -5,7 +5,8 @@ import {
   type StationRecord,
 } from '@callsign-lookup/core';
 import { z } from 'zod';
-import { createEntryId, getStationRowId } from './stationKey';
+import { createEntryId } from './createEntryId';
+import { getStationRowId } from './stationKey';
 import { createTable, type TableDependencies } from './table';
 
 export const MAX_HISTORY_ENTRY_COUNT = 200;

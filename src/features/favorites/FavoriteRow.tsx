@@ -1,0 +1,29 @@
+import { formatRecordLocation, isDxRecord } from '@callsign-lookup/core';
+import type { Favorite } from '../../store/favorites';
+import { StationRow } from '../../ui/StationRow';
+import { useAppNavigation } from '../routes';
+import type { SavedStationRowProps } from '../savedStations/DeletableRow';
+import { LicenseTermBadge, useLicenseTermLabels } from '../vanity/LicenseTermBadge';
+
+export function FavoriteRow({
+  item: { callsign, mode, snapshot },
+  ...props
+}: SavedStationRowProps<Favorite>) {
+  const navigation = useAppNavigation();
+  const expiryDate = isDxRecord(snapshot) ? null : snapshot.expiryDate;
+  const termLabels = useLicenseTermLabels(expiryDate);
+  return (
+    <StationRow
+      callsign={callsign}
+      mode={mode}
+      name={snapshot.name}
+      location={formatRecordLocation(snapshot)}
+      detail={mode}
+      accessibleStatus={termLabels.join(', ')}
+      onPress={() => navigation.navigate('Station', { callsign, mode })}
+      {...props}
+    >
+      <LicenseTermBadge expiryDate={expiryDate} />
+    </StationRow>
+  );
+}

@@ -1,0 +1,24 @@
+import { formatRecordLocation } from '@callsign-lookup/core';
+import Star from 'lucide-react-native/icons/star';
+import type { Favorite } from '../../store/favorites';
+import { useDeviceStore, useFavorites } from '../../store/hooks';
+import { EmptyState } from '../../ui/EmptyState';
+import { SavedStationList } from '../savedStations/SavedStationList';
+import { FavoriteRow } from './FavoriteRow';
+
+function getFilterText({ callsign, snapshot }: Favorite): string {
+  return [callsign, snapshot.name, formatRecordLocation(snapshot)].join(' ');
+}
+
+export function FavoritesScreen() {
+  return (
+    <SavedStationList
+      title="Favorites"
+      items={useFavorites()}
+      collection={useDeviceStore().favorites}
+      Row={FavoriteRow}
+      getFilterText={getFilterText}
+      emptyState={<EmptyState icon={Star} title="No favorites yet — tap the star on any station" />}
+    />
+  );
+}

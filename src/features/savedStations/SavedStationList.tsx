@@ -1,0 +1,123 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { StationKey } from '../../store/stationKey';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { layout } from '../../ui/layout';
+import { useScrollProps } from '../../ui/ScrollContent';
+import { TabScreen } from '../../ui/TabScreen';
+import { TextField } from '../../ui/TextField';
+import { spacing } from '../../ui/tokens';
+import { DeletableRow, type SavedStationRowProps } from './DeletableRow';
+import { filterItems } from './filterItems';
+import { UndoBar } from './UndoBar';
+import { useUndoableDeletion, type UndoableCollection } from './useUndoableDeletion';
+
+const MIN_FILTERABLE_ITEM_COUNT = 8;
+
+interface SavedStationListProps<Item> {
+  title: string;
+  items: readonly Item[];
+  collection: UndoableCollection<Item>;
+  Row: ComponentType<SavedStationRowProps<Item>>;
+  getFilterText: (item: Item) => string;
+  emptyState: ReactElement;
+  /** Shown beside "Edit" while the list has items. */
+  headerAction?: ReactNode;
+}
+
+/** The screen that Favorites and History share: a virtualized list with a filter, deletion and undo. */
+export function SavedStationList<Item extends StationKey & { id: string }>({
+  title,
+  items,
+  collection,
+  Row,
+  getFilterText,
+  emptyState,
+  headerAction,
+}: SavedStationListProps<Item>) {
+  const [isEditing, setIsEditing] = useState(false);
+  const [filterText, setFilterText] = useState('');
+  const deferredFilterText = useDeferredValue(filterText);
+  const { deleteItem, restoreItem, lastDeletedItem } = useUndoableDeletion(collection);
+  const scrollProps = useScrollProps();
+  const hasItems = items.length > 0;
+  if (!hasItems && (isEditing || filterText !== '')) {
+    setIsEditing(false);
+    setFilterText('');
+  }
+
+  const visibleItems = useMemo(
+    () => filterItems(items, deferredFilterText, getFilterText),
+    [items, deferredFilterText, getFilterText],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <DeletableRow item={item} Row={Row} isEditing={isEditing} onDelete={deleteItem} />
+    ),
+    [Row, isEditing, deleteItem],
+  );
+
+  return (
+    <TabScreen
+      title={title}
+      accessory={
+        hasItems && (
+          <View style={layout.row}>
+            {headerAction}
+            <Button
+              variant="plain"
+              label={isEditing ? 'Done' : 'Edit'}
+              onPress={() => setIsEditing(!isEditing)}
+            />
+          </View>
+        )
+      }
+    >
+      {(items.length >= MIN_FILTERABLE_ITEM_COUNT || filterText !== '') && (
+        <View style={[layout.contentColumn, styles.filter]}>
+          <TextField
+            label={`Filter ${title.toLowerCase()}`}
+            isLabelHidden
+            placeholder="Filter by call, name or place"
+            autoCapitalize="none"
+            enterKeyHint="done"
+            value={filterText}
+            onChangeText={setFilterText}
+          />
+        </View>
+      )}
+      <FlatList
+        {...scrollProps}
+        data={visibleItems}
+        renderItem={renderItem}
+        windowSize={5}
+        ListEmptyComponent={
+          hasItems ? (
+            <EmptyState
+              icon={SearchX}
+              title="Nothing matches this filter"
+              action={{ label: 'Clear filter', onPress: () => setFilterText('') }}
+            />
+          ) : (
+            emptyState
+          )
+        }
+      />
+      {lastDeletedItem && (
+        <UndoBar callsign={lastDeletedItem.callsign} onUndo={() => restoreItem(lastDeletedItem)} />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ filter: { paddingBottom: spacing.xs } });

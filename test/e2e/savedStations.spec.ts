@@ -1,0 +1,65 @@
+import {
+  expect,
+  expectNoAccessibilityViolations,
+  getVisibleText,
+  lookUpCallsign,
+  navigateBack,
+  openTab,
+  test,
+} from './support';
+
+const EMPTY_FAVORITES_MESSAGE = 'No favorites yet — tap the star on any station';
+
+async function swipeLeft(page, row, distance) {
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('acceptance check 1: fresh install', async ({ page }) => {
+  await page.goto('/');
+  await openTab(page, 'Favorites');
+  await expect(getVisibleText(page, EMPTY_FAVORITES_MESSAGE)).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+  await openTab(page, 'History');
+  await expect(getVisibleText(page, 'No lookups yet')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+});
+
+test('acceptance check 9: favorites', async ({ page }) => {
+  await page.goto('/station/K9ZZQ');
+  await page.getByRole('button', { name: /favorites/i }).click();
+  await page.goto('/');
+  await openTab(page, 'Favorites');
+  const row = page.getByRole('button', { name: /PAT.*SAMPLE/i });
+  await expect(row).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+
+  await swipeLeft(page, row, 60);
+  await expect(getVisibleText(page, 'Delete')).toBeHidden();
+  await expect(row).toBeVisible();
+
+  await swipeLeft(page, row, 240);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await swipeLeft(page, row, 240);
+  await expect(getVisibleText(page, EMPTY_FAVORITES_MESSAGE)).toBeVisible();
+  await page.reload();
+  await expect(getVisibleText(page, EMPTY_FAVORITES_MESSAGE)).toBeVisible();
+});
+
+test('"Clear all" empties the history after a confirmation', async ({ page }) => {
+  await page.goto('/');
+  await lookUpCallsign(page, 'K1ZZZ');
+  await expect(getVisibleText(page, 'No current license found')).toBeVisible();
+  await navigateBack(page);
+  await openTab(page, 'History');
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await expect(page.getByRole('button', { name: /Not found/ })).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+  await page.getByRole('button', { name: 'Clear all' }).click();
+  await expectNoAccessibilityViolations(page);
+  await page.getByRole('button', { name: 'Clear history' }).click();
+  await expect(getVisibleText(page, 'No lookups yet')).toBeVisible();
+});
