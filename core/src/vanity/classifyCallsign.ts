@@ -4,7 +4,7 @@ import { EXCLUSION_RULES, type CallsignFormat, type ExclusionRule } from './excl
 type CallsignGroup = 'A' | 'B' | 'C' | 'D';
 
 /** The FCC's regions 1 to 10, 11, 12 and 13. */
-export type CallsignRegion = 'contiguous' | 'alaska' | 'caribbean' | 'pacific';
+type CallsignRegion = 'contiguous' | 'alaska' | 'caribbean' | 'pacific';
 
 /** The properties shared by all callsigns with one prefix, digit and suffix length. */
 export interface CallsignBlock {
@@ -15,7 +15,7 @@ export interface CallsignBlock {
   requiredAddress: string | null;
 }
 
-export type CallsignClassification =
+type CallsignClassification =
   ({ isAssignable: true } & CallsignBlock) | { isAssignable: false; reason: string };
 
 const US_CALLSIGN_PATTERN = /^((?:[KNW][A-Z]?|A[A-Z])\d)([A-Z]{1,3})$/;

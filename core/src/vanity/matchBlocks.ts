@@ -1,9 +1,4 @@
-import {
-  classifyBlock,
-  findExclusionRules,
-  type CallsignBlock,
-  type CallsignRegion,
-} from './classifyCallsign';
+import { classifyBlock, findExclusionRules, type CallsignBlock } from './classifyCallsign';
 
 /** The assignable callsigns of one block that fit a mask: `stem` followed by each of `suffixes`. */
 export interface BlockMatch extends CallsignBlock {
@@ -34,7 +29,7 @@ function expandMask(mask: string, alphabets: readonly string[]): string[] {
  * Returns the blocks with an assignable callsign that fits `mask`, in which `?` is any one character. Blocks under
  * the same rules share one `suffixes` array, so the cost does not grow with the number of callsigns.
  */
-export function matchBlocks(mask: string, region?: CallsignRegion): BlockMatch[] {
+export function matchBlocks(mask: string): BlockMatch[] {
   return STEM_ALPHABETS.flatMap((stemAlphabets) => {
     const suffixMask = mask.slice(stemAlphabets.length);
     if (suffixMask.length === 0 || suffixMask.length > MAX_SUFFIX_LENGTH) return [];
@@ -43,7 +38,6 @@ export function matchBlocks(mask: string, region?: CallsignRegion): BlockMatch[]
 
     return expandMask(mask, stemAlphabets).flatMap((stem) => {
       const block = classifyBlock(stem, suffixMask.length);
-      if (region && block.region !== region) return [];
       const excludedSuffixes = findExclusionRules(stem, block.format).map((rule) => rule.suffix?.source);
       if (excludedSuffixes.includes(undefined)) return [];
 

@@ -1,6 +1,6 @@
 import { normalizeCallsignText } from '../callsign/normalizeCallsignText';
 import type { OperatorClass } from '../records/operatorClass';
-import { listEligibleClasses, type CallsignRegion } from './classifyCallsign';
+import { listEligibleClasses } from './classifyCallsign';
 import { countCallsigns, matchBlocks, type BlockMatch } from './matchBlocks';
 
 export const MAX_VANITY_CALLSIGN_COUNT = 50_000;
@@ -52,9 +52,9 @@ function listNarrowerPatterns(mask: string, blocks: readonly BlockMatch[]): stri
 function validateMasks(
   text: string,
   masks: readonly string[],
-  region?: CallsignRegion,
+  isBlockIncluded: (block: BlockMatch) => boolean = () => true,
 ): VanityPatternValidation {
-  const blocks = masks.flatMap((mask) => matchBlocks(mask, region));
+  const blocks = masks.flatMap(matchBlocks).filter(isBlockIncluded);
   const callsignCount = countCallsigns(blocks);
   if (callsignCount === 0) return createRefusal('The FCC assigns no vanity call that fits this pattern');
   if (callsignCount <= MAX_VANITY_CALLSIGN_COUNT) return { isValid: true, pattern: { text, blocks } };
@@ -79,8 +79,13 @@ export function validateVanityPattern(input: string): VanityPatternValidation {
   const [, prefixLength, suffixLength, digit, regionName] = FORMAT_QUERY.exec(text) ?? [];
   if (prefixLength && suffixLength) {
     const mask = '?'.repeat(Number(prefixLength)) + (digit ?? '?') + '?'.repeat(Number(suffixLength));
-    const region = digit ? 'contiguous' : (regionName?.toLowerCase() as CallsignRegion | undefined);
-    return validateMasks(text, [mask], region);
+    const region = digit ? 'contiguous' : regionName?.toLowerCase();
+    return validateMasks(
+      text,
+      [mask],
+      (block) =>
+        block.format === `${prefixLength}×${suffixLength}` && block.region === (region ?? block.region),
+    );
   }
   if (/[^A-Z0-9?*]/.test(text)) {
     return createRefusal('Use letters, digits and ?, as in K1??, or a format, as in 1×2 in area 4');
