@@ -2,16 +2,18 @@ const nodeBabelOptions = {
   configFile: false,
   presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
 };
+const nodeTransform = { '\\.ts$': ['babel-jest', nodeBabelOptions] };
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       displayName: 'node',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/{bench,core,dev,server,test,tools}/**/*.test.ts'],
-      transform: { '\\.ts$': ['babel-jest', nodeBabelOptions] },
+      testPathIgnorePatterns: ['<rootDir>/test/bundles/'],
+      transform: nodeTransform,
     },
+    { displayName: 'bundles', testMatch: ['<rootDir>/test/bundles/*.test.ts'], transform: nodeTransform },
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',

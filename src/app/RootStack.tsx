@@ -6,6 +6,7 @@ import { MapScreen } from '../features/map/MapScreen';
 import { BandOutlookScreen } from '../features/outlook/BandOutlookScreen';
 import { useCountryTableRefresh } from '../features/prefix/useCountryTableRefresh';
 import { PropagationGuideScreen } from '../features/propagation/PropagationGuideScreen';
+import { usePropagationAutoRefresh } from '../features/propagation/usePropagationRefresh';
 import type { StackParams } from '../features/routes';
 import { StationScreen } from '../features/station/StationScreen';
 import { CallsignResearchScreen } from '../features/vanity/CallsignResearchScreen';
@@ -22,6 +23,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function RootStack() {
   useCountryTableRefresh();
+  usePropagationAutoRefresh();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />

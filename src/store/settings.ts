@@ -1,4 +1,4 @@
-import { lookupModeSchema } from '@callsign-lookup/core';
+import { ANTENNA_TYPES, lookupModeSchema, OPERATING_MODES } from '@callsign-lookup/core';
 import { z } from 'zod';
 import type { Region } from '../platform/Platform';
 import type { Documents, StoredDocument } from './documents';
@@ -12,9 +12,9 @@ const SETTING_SCHEMAS = {
   lastVfo: lookupModeSchema,
   /** Typed by the user, and never derived from the device position. */
   myGrid: z.string().nullable(),
-  outlookMode: z.enum(['FT8', 'CW', 'SSB']),
+  outlookMode: z.enum(OPERATING_MODES),
   outlookPowerWatts: z.number().positive(),
-  outlookAntenna: z.enum(['compromise', 'wire', 'beam']),
+  outlookAntenna: z.enum(ANTENNA_TYPES),
 };
 
 export type Settings = { [Key in keyof typeof SETTING_SCHEMAS]: z.infer<(typeof SETTING_SCHEMAS)[Key]> };

@@ -1,4 +1,8 @@
+import { Platform } from 'react-native';
 import { TextField, type TextFieldProps } from './TextField';
+
+/** On Android this type adds a digit row and disables composition, which duplicates upper-cased characters. */
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 type CallsignFieldProps = Omit<TextFieldProps, 'onChangeText'> & { onChangeText: (text: string) => void };
 
@@ -10,6 +14,7 @@ export function CallsignField({ onChangeText, ...props }: CallsignFieldProps) {
       autoCapitalize="characters"
       autoComplete="off"
       spellCheck={false}
+      keyboardType={KEYBOARD_TYPE}
       enterKeyHint="search"
       onChangeText={(text) => onChangeText(text.toUpperCase())}
       {...props}

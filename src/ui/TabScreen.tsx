@@ -6,6 +6,8 @@ import { layout } from './layout';
 
 interface TabScreenProps {
   title: string;
+  /** Frees the title row's height, for example while the keyboard is open. */
+  isTitleHidden?: boolean;
   /** Controls at the end of the title row. */
   accessory?: ReactNode;
   /** A `ScrollContent` or a list. */
@@ -13,16 +15,18 @@ interface TabScreenProps {
 }
 
 /** The frame of a tab: the safe area and the title row. The navigator draws the header of a stack screen. */
-export function TabScreen({ title, accessory, children }: TabScreenProps) {
+export function TabScreen({ title, isTitleHidden = false, accessory, children }: TabScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={[layout.contentColumn, layout.wrappingRow, layout.spaceBetween, styles.header]}>
-        <AppText role="heading" variant="title" style={layout.shrink}>
-          {title}
-        </AppText>
-        {accessory}
-      </View>
+      {!isTitleHidden && (
+        <View style={[layout.contentColumn, layout.wrappingRow, layout.spaceBetween, styles.header]}>
+          <AppText role="heading" variant="title" style={layout.shrink}>
+            {title}
+          </AppText>
+          {accessory}
+        </View>
+      )}
       {children}
     </View>
   );

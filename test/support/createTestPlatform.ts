@@ -66,7 +66,7 @@ export function createTestPlatform(overrides: Partial<Platform> = {}) {
     haptics: { triggerImpact: jest.fn() },
     share: { shareText: jest.fn(() => Promise.resolve()) },
     region: { getCountryCode: () => 'US' },
-    purchases: createFakePurchases(),
+    purchases: createFakePurchases(createMemoryStorage()),
     adProvider: createFakeAdProvider(),
     MapView: TestMapView,
     clock: createTestClock(),
