@@ -5,7 +5,7 @@ CREATE TABLE reference_downloads (
   last_modified text
 );
 
--- Holds the newest Big CTY release only. version is the release date as YYYYMMDD.
+-- Holds the newest Big CTY release only. version is the release date as YYYY-MM-DD.
 CREATE TABLE country_files (
   version text PRIMARY KEY,
   body text NOT NULL

@@ -1,10 +1,12 @@
 import { API_ERROR_STATUS } from '@callsign-lookup/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from '../logger';
+import { UpstreamError } from '../upstream/UpstreamError';
 import { ApiError } from './ApiError';
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof UpstreamError) return new ApiError('upstream');
   // The router throws URIError when it cannot decode a path parameter.
   if (error instanceof URIError) return new ApiError('invalid_request', 'path: invalid percent-encoding');
   return new ApiError('unavailable');

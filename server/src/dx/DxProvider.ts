@@ -1,0 +1,13 @@
+import type { DxRecord } from '@callsign-lookup/core';
+
+type EntityField = 'country' | 'dxcc' | 'cqZone' | 'ituZone';
+
+/** What a callbook states about a station. The country file supplies the entity fields that are `null`. */
+export type CallbookEntry = Omit<DxRecord, EntityField | 'dxccName'> & {
+  [Field in EntityField]: DxRecord[Field] | null;
+};
+
+export interface DxProvider {
+  /** Resolves to `null` only when the callbook states that it has no entry. Rejects with `UpstreamError`. */
+  findEntry: (callsign: string) => Promise<CallbookEntry | null>;
+}

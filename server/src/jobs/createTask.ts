@@ -1,0 +1,67 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Task } from 'graphile-worker';
+import type { Pool } from 'pg';
+import type { Logger } from '../logger';
+
+const RECONNECT_INTERVAL_MS = 1_000;
+
+interface JobContext {
+  pool: Pool;
+  logger: Logger;
+  /** Aborts when the worker is stopping. */
+  signal: AbortSignal;
+}
+
+/** `run` must be idempotent and cheap when there is nothing to do, because each worker start also queues it. */
+export interface ScheduledJob {
+  name: string;
+  /** A crontab pattern, in UTC. */
+  schedule: string;
+  run: (context: JobContext) => Promise<unknown>;
+}
+
+async function waitForDatabase({ pool, logger, signal }: JobContext): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await pool.query('SELECT 1');
+      return;
+    } catch (error) {
+      logger.warn({ error }, 'waiting for PostgreSQL');
+      await sleep(RECONNECT_INTERVAL_MS);
+    }
+  }
+}
+
+/**
+ * Skips `job` while another worker runs it. An advisory lock ends with its process, whereas a graphile-worker
+ * named queue stays locked for four hours after a crash.
+ */
+async function runExclusively(job: ScheduledJob, queuePool: Pool, context: JobContext): Promise<void> {
+  const lockClient = await queuePool.connect();
+  try {
+    const { rowCount } = await lockClient.query(
+      "SELECT WHERE pg_try_advisory_lock(hashtext('job'), hashtext($1))",
+      [job.name],
+    );
+    if (rowCount === 1) await job.run(context);
+    else context.logger.info('job skipped: another worker is running it');
+  } finally {
+    lockClient.release(true);
+  }
+}
+
+export function createTask(
+  job: ScheduledJob,
+  queuePool: Pool,
+  { pool, logger }: Omit<JobContext, 'signal'>,
+): Task {
+  return async (_payload, { abortSignal }) => {
+    const context = { pool, logger: logger.child({ job: job.name }), signal: abortSignal };
+    try {
+      await runExclusively(job, queuePool, context);
+    } finally {
+      // graphile-worker stops if it cannot record a job's result.
+      await waitForDatabase({ ...context, pool: queuePool });
+    }
+  };
+}
