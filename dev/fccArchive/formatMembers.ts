@@ -6,7 +6,13 @@ function formatDate(date: CalendarDate): string {
 }
 
 /** Returns the `entity_name` field: the club's name, or "Last Suffix, First M". */
-function formatEntityName({ clubName, firstName, middleInitial, lastName, nameSuffix }: FccLicense): string {
+export function formatEntityName({
+  clubName,
+  firstName,
+  middleInitial,
+  lastName,
+  nameSuffix,
+}: FccLicense): string {
   return (
     clubName ||
     `${lastName}${nameSuffix && ` ${nameSuffix}`}, ${firstName}${middleInitial && ` ${middleInitial}`}`

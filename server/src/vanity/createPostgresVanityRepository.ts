@@ -1,20 +1,21 @@
 import type { LicenseDates } from '@callsign-lookup/core';
 import type { Pool } from 'pg';
 import { findArchiveTime } from '../fcc/ingestLog';
+import { CURRENT_LICENSE_ORDER, formatDateColumn } from '../licenses/sql/fragments';
 import type { RequestCount, VanityRepository } from './VanityRepository';
 
 /** Reads only columns of the index `licenses_callsign`. */
 const FIND_CURRENT_LICENSES = `
   SELECT DISTINCT ON (callsign) callsign, status,
-    to_char(expiry_date::timestamp, 'YYYY-MM-DD') AS "expiryDate",
-    to_char(cancellation_date::timestamp, 'YYYY-MM-DD') AS "cancellationDate",
-    to_char(last_action_date::timestamp, 'YYYY-MM-DD') AS "lastActionDate"
+    ${formatDateColumn('expiry_date')} AS "expiryDate",
+    ${formatDateColumn('cancellation_date')} AS "cancellationDate",
+    ${formatDateColumn('last_action_date')} AS "lastActionDate"
   FROM licenses
   WHERE callsign = ANY (string_to_array($1, ' '))
-  ORDER BY callsign, status = 'A' DESC, grant_date DESC NULLS LAST, id DESC`;
+  ORDER BY callsign, ${CURRENT_LICENSE_ORDER}`;
 
 const COUNT_PENDING_REQUESTS = `
-  SELECT callsign, to_char(receipt_date, 'YYYY-MM-DD') AS "receiptDate", count(*)::integer AS "applicationCount"
+  SELECT callsign, ${formatDateColumn('receipt_date')} AS "receiptDate", count(*)::integer AS "applicationCount"
   FROM vanity_requests
   WHERE callsign = ANY ($1)
   GROUP BY callsign, receipt_date

@@ -1,12 +1,35 @@
-import type { CalendarDate } from '@callsign-lookup/core';
+import {
+  computeGracePeriodEnd,
+  computeTermPhase,
+  formatCalendarDate,
+  type CalendarDate,
+} from '@callsign-lookup/core';
 import { View } from 'react-native';
 import { Badge } from '../../ui/Badge';
 import { layout } from '../../ui/layout';
-import { EXPIRED_LABEL, useLicenseTermFlags } from './useLicenseTermLabel';
+import { useFccDate } from './useFccDate';
+
+const EXPIRED_LABEL = 'Expired';
+
+/** Returns the texts of `LicenseTermBadge`, for the accessible name of a row that contains it. */
+export function useLicenseTermLabels(expiryDate: CalendarDate | null): string[] {
+  const today = useFccDate();
+  if (expiryDate === null) return [];
+  switch (computeTermPhase(expiryDate, today)) {
+    case 'current':
+      return [];
+    case 'renewalWindow':
+      return [`Renewal window: expires ${formatCalendarDate(expiryDate)}`];
+    case 'gracePeriod':
+      return [EXPIRED_LABEL, `Grace period until ${formatCalendarDate(computeGracePeriodEnd(expiryDate))}`];
+    case 'lapsed':
+      return [EXPIRED_LABEL];
+  }
+}
 
 /** Flags a license that is in its renewal window or has expired. Renders nothing otherwise. */
 export function LicenseTermBadge({ expiryDate }: { expiryDate: CalendarDate | null }) {
-  const labels = useLicenseTermFlags(expiryDate);
+  const labels = useLicenseTermLabels(expiryDate);
   if (labels.length === 0) return null;
   return (
     <View style={[layout.wrappingRow, layout.shrink]}>
