@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_CALLSIGN_LENGTH, normalizeCallsignText, validateCallsignPattern } from '../callsign';
 import { calendarDateSchema } from '../dates/calendarDate';
 import { OPERATOR_CLASSES, operatorClassSchema } from '../records/operatorClass';
 import { US_STATES } from './usStates';
@@ -100,6 +101,25 @@ export const searchQuerySchema = z
     ({ name, city, state, zip, operClass }) => name ?? city ?? state ?? zip ?? operClass,
     'Fill in at least one field',
   );
+
+/** Part of a callsign, or a miscopied one. Text that no callsign contains matches nothing. */
+const callsignTextSchema = z
+  .string('Expected one value')
+  .transform(normalizeCallsignText)
+  .pipe(z.string(`Expected 1 to ${MAX_CALLSIGN_LENGTH} characters`).min(1).max(MAX_CALLSIGN_LENGTH));
+
+export const suggestQuerySchema = z.object({ prefix: callsignTextSchema });
+
+export const nearMissesParametersSchema = z.object({ call: callsignTextSchema });
+
+export const matchQuerySchema = z.object({
+  pattern: z.string('Expected one value').transform((text, context) => {
+    const validation = validateCallsignPattern(text);
+    if (validation.isValid) return validation.pattern;
+    context.addIssue(validation.message);
+    return z.NEVER;
+  }),
+});
 
 export const suggestResponseSchema = z.object({ results: z.array(licenseSummarySchema) });
 

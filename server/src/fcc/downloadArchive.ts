@@ -1,0 +1,91 @@
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { HOUR_MS } from '@callsign-lookup/core';
+import { USER_AGENT } from '../upstream/fetchUpstream';
+import type { IngestControls } from './IngestControls';
+import { IngestError, MissingArchiveError } from './IngestError';
+
+/** The largest FCC amateur archive has about 320 MB. */
+const MAX_DOWNLOAD_BYTES = 2 ** 31;
+const DOWNLOAD_TIMEOUT_MS = HOUR_MS;
+const NOT_MODIFIED = 304;
+/** The FCC redirects a request for a missing file to an HTML page. */
+const MISSING_FILE_STATUSES = [302, 404];
+
+interface DownloadOptions extends IngestControls {
+  outputDirectory: string;
+  headers?: Record<string, string>;
+  maxBytes?: number;
+  timeoutMs?: number;
+}
+
+interface Download {
+  archivePath: string;
+  headers: Headers;
+}
+
+async function* readBody(
+  response: Response,
+  maxBytes: number,
+  { onProgress }: IngestControls,
+): AsyncGenerator<Uint8Array> {
+  const declaredByteCount = Number(response.headers.get('Content-Length'));
+  let byteCount = 0;
+  for await (const chunk of response.body ?? []) {
+    byteCount += chunk.length;
+    if (Math.max(byteCount, declaredByteCount) > maxBytes)
+      throw new RangeError(`it exceeds the limit of ${maxBytes} bytes`);
+    onProgress?.('Downloading', declaredByteCount && byteCount / declaredByteCount);
+    yield chunk;
+  }
+}
+
+/** Saves `url` in `outputDirectory` under its own file name. Returns `null` if the server answers 304. */
+export async function downloadArchive(url: string, options: DownloadOptions): Promise<Download | null> {
+  const {
+    outputDirectory,
+    headers,
+    signal,
+    maxBytes = MAX_DOWNLOAD_BYTES,
+    timeoutMs = DOWNLOAD_TIMEOUT_MS,
+  } = options;
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(new Error(`it took more than ${timeoutMs} ms`)), timeoutMs);
+  try {
+    const response = await fetch(url, {
+      headers: { 'User-Agent': USER_AGENT, ...headers },
+      redirect: 'manual',
+      signal: AbortSignal.any(signal ? [signal, controller.signal] : [controller.signal]),
+    });
+    if (response.status === NOT_MODIFIED) return null;
+    if (MISSING_FILE_STATUSES.includes(response.status))
+      throw new MissingArchiveError(`the server has no such archive (HTTP status ${response.status})`);
+    if (response.status !== 200)
+      throw new IngestError(`the download failed with HTTP status ${response.status}`);
+    const archivePath = path.join(outputDirectory, path.basename(new URL(url).pathname) || 'archive.zip');
+    await pipeline(readBody(response, maxBytes, options), createWriteStream(archivePath));
+    return { archivePath, headers: response.headers };
+  } catch (error) {
+    if (error instanceof IngestError) throw error;
+    const { message, cause } = error as Error & { cause?: Error };
+    throw new IngestError(`the download is incomplete: ${cause?.message || message}`, { cause: error });
+  } finally {
+    clearTimeout(timer);
+    // Closes the connection of a response whose body was not read.
+    controller.abort();
+  }
+}
+
+export async function runWithDownloadDirectory<Result>(
+  operation: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'fcc-download-'));
+  try {
+    return await operation(directory);
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
+}

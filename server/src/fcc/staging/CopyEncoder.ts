@@ -1,0 +1,65 @@
+/** The signature, the flags and the length of the header extension. */
+const HEADER = 'PGCOPY\n\xff\r\n\0\0\0\0\0\0\0\0\0';
+const NULL_LENGTH = -1;
+const END_OF_DATA = -1;
+const MAX_ASCII_CODE = 0x7f;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** Encodes rows in the binary format of PostgreSQL's COPY, which needs no escaping and no parsing of dates. */
+export class CopyEncoder {
+  private buffer = Buffer.alloc(2 ** 16);
+  private view = new DataView(this.buffer.buffer);
+  private length = this.buffer.write(HEADER, 'latin1');
+
+  startRow(columnCount: number): void {
+    this.reserveBytes(2);
+    this.view.setInt16(this.length, columnCount);
+    this.length += 2;
+  }
+
+  /** Writes an `integer`, or a `date` as its `DayNumber`. */
+  writeInteger(value: number | null): void {
+    this.reserveBytes(8);
+    this.view.setInt32(this.length, value === null ? NULL_LENGTH : 4);
+    this.view.setInt32(this.length + 4, value ?? 0);
+    this.length += value === null ? 4 : 8;
+  }
+
+  writeText(text: string): void {
+    this.reserveBytes(4 + MAX_BYTES_PER_CODE_UNIT * text.length);
+    const { buffer } = this;
+    const start = this.length + 4;
+    // For short ASCII text this loop is several times faster than a call of `buffer.write`.
+    let codeBits = 0;
+    for (let index = 0; index < text.length; index++) {
+      const code = text.charCodeAt(index);
+      buffer[start + index] = code;
+      codeBits |= code;
+    }
+    const byteCount = codeBits > MAX_ASCII_CODE ? buffer.write(text, start) : text.length;
+    this.view.setInt32(this.length, byteCount);
+    this.length = start + byteCount;
+  }
+
+  writeTrailer(): void {
+    this.startRow(END_OF_DATA);
+  }
+
+  /** Returns the bytes that were encoded since the previous call. */
+  takeBytes(): Buffer {
+    const bytes = Buffer.from(this.buffer.subarray(0, this.length));
+    this.length = 0;
+    return bytes;
+  }
+
+  private reserveBytes(byteCount: number): void {
+    if (this.length + byteCount > this.buffer.length) this.growBuffer(2 * (this.length + byteCount));
+  }
+
+  private growBuffer(capacity: number): void {
+    const buffer = Buffer.alloc(capacity);
+    this.buffer.copy(buffer);
+    this.buffer = buffer;
+    this.view = new DataView(buffer.buffer);
+  }
+}

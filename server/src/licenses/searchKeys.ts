@@ -1,0 +1,112 @@
+// The ingest stores these keys and a search compares with them. A change takes effect with the next weekly ingest.
+
+/** Keeps an index row below PostgreSQL's limit. The FCC's longest name field has 200 characters. */
+const MAX_KEY_LENGTH = 300;
+
+/** U+0092 is the Windows-1252 apostrophe decoded as Latin-1. */
+const APOSTROPHES = /['`´‘’ʻʼ′＇\u0092]/g;
+/** Every other character, such as `%`, `_` or `\`, is part of a word. */
+const SEPARATORS = /[\s\p{Cc}\p{Cs}\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}.,;:"/]+/u;
+const UNDECOMPOSED_LETTERS: Record<string, string> = {
+  Æ: 'AE',
+  Œ: 'OE',
+  Ø: 'O',
+  Ð: 'D',
+  Đ: 'D',
+  Ł: 'L',
+  Þ: 'TH',
+};
+const UNDECOMPOSED_LETTER_PATTERN = new RegExp(`[${Object.keys(UNDECOMPOSED_LETTERS).join('')}]`, 'g');
+
+const EXPANSIONS = new Map(
+  Object.entries({ ST: 'SAINT', STE: 'SAINTE', FT: 'FORT', MT: 'MOUNT', '&': 'AND' }),
+);
+const SYNONYMS = new Map([...EXPANSIONS, ...[...EXPANSIONS].map(([short, long]) => [long, short] as const)]);
+const DIRECTIONS = new Map(Object.entries({ N: 'NORTH', E: 'EAST', S: 'SOUTH', W: 'WEST' }));
+
+/** These match the nine names and cities in ten that need no Unicode folding and have no alternative spelling. */
+const PLAIN_NAME = /^([A-Z]+)(?: (JR|SR|III?))?, ([A-Z]+)( [A-Z])?$/;
+const PLAIN_CITY = /^(?!STE )([A-Z]{3,})(?: (?!STE$)([A-Z]{3,}))?$/;
+
+interface NameKey {
+  key: string;
+  /** The length of the longest prefix that the key's first word shares with that of an earlier key. */
+  sharedPrefixLength: number;
+}
+
+/** Splits into upper-case words without accents or apostrophes. "Mc Donald" is one word. */
+function splitWords(text: string): string[] {
+  return text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .toUpperCase()
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => UNDECOMPOSED_LETTERS[letter]!)
+    .replace(/\bMC +(?=[A-Z])/g, 'MC')
+    .replaceAll('&', ' & ')
+    .split(SEPARATORS)
+    .filter(Boolean);
+}
+
+/** Returns the same key for "St. Paul" and "Saint Paul", and for "La Grange" and "LaGrange". */
+export function buildCityKey(city: string): string {
+  const plain = PLAIN_CITY.exec(city.toUpperCase());
+  const key = plain
+    ? plain[1]! + (plain[2] ?? '')
+    : splitWords(city)
+        .map((word, index, words) => (index === 0 && words.length > 1 && DIRECTIONS.get(word)) || word)
+        .map((word) => EXPANSIONS.get(word) ?? word)
+        .join('');
+  return key.slice(0, MAX_KEY_LENGTH);
+}
+
+/** Returns the other words that people type for `name`: DELACRUZ, SMITHJONES, O and BRIEN, SAINT for ST. */
+function listAlternativeWords(name: string, words: string[]): string[] {
+  const lastName = /^([^,]+?)(?: (?:JR|SR|[IV]+)\.?)?,/i.exec(name)?.[1] ?? '';
+  const alternatives = [
+    ...[lastName, ...name.split(' ').filter((part) => /\w[^\w,]+\w/.test(part))].map((part) =>
+      splitWords(part).join(''),
+    ),
+    ...splitWords(name.replace(APOSTROPHES, ' ')),
+    ...words.map((word) => SYNONYMS.get(word) ?? ''),
+  ];
+  return [...new Set(alternatives)].filter((word) => word && !words.includes(word));
+}
+
+function buildRotations(words: string[], ending: string): NameKey[] {
+  return words.map((word, index) => {
+    let key = word;
+    let sharedPrefixLength = 0;
+    for (let otherIndex = 0; otherIndex < words.length; otherIndex++) {
+      const otherWord = words[otherIndex]!;
+      if (otherIndex !== index) key += ` ${otherWord}`;
+      if (otherIndex >= index) continue;
+      let length = 0;
+      while (length < word.length && word[length] === otherWord[length]) length++;
+      sharedPrefixLength = Math.max(sharedPrefixLength, length);
+    }
+    return { key: (key + ending).slice(0, MAX_KEY_LENGTH), sharedPrefixLength };
+  });
+}
+
+/** Returns one key for each word of `name` but a middle initial: that word, followed by all the others. */
+export function buildNameKeys(name: string): NameKey[] {
+  const plain = PLAIN_NAME.exec(name.toUpperCase());
+  if (plain)
+    return buildRotations(
+      plain[2] ? [plain[1]!, plain[3]!, plain[2]] : [plain[1]!, plain[3]!],
+      plain[4] ?? '',
+    );
+  const words = splitWords(name);
+  const alternatives = listAlternativeWords(name, words);
+  const middleInitial = /, \S.* [A-Za-z]\.?$/.test(name) && words.length > 2 ? ` ${words.pop()!}` : '';
+  return buildRotations([...words, ...alternatives], middleInitial);
+}
+
+/**
+ * Returns the words of a typed name, the longest first, because it is the most selective. A name matches when each
+ * of them starts a different word of it.
+ */
+export function parseNameQuery(text: string): string[] {
+  return splitWords(text).sort((a, b) => b.length - a.length || (a < b ? -1 : 1));
+}
