@@ -3,6 +3,7 @@ import type { Position } from './position';
 
 export const EARTH_RADIUS_KM = 6371.0088;
 export const EARTH_CIRCUMFERENCE_KM = 2 * Math.PI * EARTH_RADIUS_KM;
+export const KM_PER_DEGREE = EARTH_CIRCUMFERENCE_KM / 360;
 
 /** Positions within about 6 cm of each other, or of being antipodal, have no defined bearing. */
 const MIN_CENTRAL_ANGLE_SINE = 1e-8;
@@ -14,6 +15,11 @@ export interface GreatCirclePath {
   longPathDistanceKm: number;
   longPathBearingDegrees: number | null;
 }
+
+export type PathType = 'short' | 'long';
+
+/** The short or the long way around a `GreatCirclePath`. */
+export type PathLeg = Pick<GreatCirclePath, 'distanceKm' | 'bearingDegrees'>;
 
 /** Uses the `atan2` form of the central angle, which equals the haversine and stays accurate at the antipode. */
 export function computeGreatCirclePath(from: Position, to: Position): GreatCirclePath {
@@ -40,6 +46,12 @@ export function computeGreatCirclePath(from: Position, to: Position): GreatCircl
     longPathDistanceKm: EARTH_CIRCUMFERENCE_KM - distanceKm,
     longPathBearingDegrees: bearingDegrees === null ? null : normalizeBearing(bearingDegrees + 180),
   };
+}
+
+export function getPathLeg(path: GreatCirclePath, pathType: PathType): PathLeg {
+  return pathType === 'short'
+    ? { distanceKm: path.distanceKm, bearingDegrees: path.bearingDegrees }
+    : { distanceKm: path.longPathDistanceKm, bearingDegrees: path.longPathBearingDegrees };
 }
 
 /** Returns the position `distanceKm` along the great circle that leaves `from` at `bearingDegrees`. */

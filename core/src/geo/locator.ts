@@ -1,5 +1,5 @@
 import { computeGreatCirclePath } from './greatCircle';
-import type { Position, StationPosition } from './position';
+import type { Bounds, Position, StationPosition } from './position';
 
 /** The radix and the code of the zero character of each pair: field, square, subsquare, extended square. */
 const PAIR_ENCODINGS = [
@@ -13,13 +13,6 @@ const LOCATOR_PATTERN = /^[A-R]{2}(\d\d([A-X]{2}(\d\d)?)?)?$/i;
 
 /** Keeps a decimal coordinate on a cell edge from rounding into the cell to its south or west. */
 const EDGE_TOLERANCE_CELLS = 1e-9;
-
-interface LocatorBounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
 
 /** Returns the Maidenhead locator of the cell that contains the position, such as "FN31pr". */
 export function encodeLocator({ lat, lon }: Position, length: 2 | 4 | 6 | 8 = 6): string {
@@ -49,7 +42,7 @@ export function normalizeLocator(locator: string): string | null {
 }
 
 /** Returns the edges of the cell in degrees, or `null` when `locator` is invalid. */
-export function decodeLocatorBounds(locator: string): LocatorBounds | null {
+export function decodeLocatorBounds(locator: string): Bounds | null {
   const normalizedLocator = normalizeLocator(locator);
   if (normalizedLocator === null) return null;
   let south = -90;

@@ -1,1 +1,3 @@
-export {};
+export * from './commonIntervals';
+export * from './sunPosition';
+export * from './sunTimes';

@@ -1,0 +1,93 @@
+import {
+  computeDeclination,
+  computeStationPath,
+  getPathLeg,
+  isMagneticModelExpired,
+  isNearMagneticPole,
+  toMagneticBearing,
+  type PathType,
+  type StationPath,
+} from '@callsign-lookup/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentMinute } from '../../platform/useCurrentMinute';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { layout } from '../../ui/layout';
+import { spacing } from '../../ui/tokens';
+import { useOrigin } from '../location/useOrigin';
+import type { StationProps } from '../map/StationMap';
+import { HeadingDial } from './HeadingDial';
+import { PathOption } from './PathOption';
+
+const MIN_REPORTED_UNCERTAINTY_DEGREES = 3;
+
+function describeHeadingLimit({
+  bearingDegrees,
+  bearingUncertaintyDegrees,
+  distanceKm,
+  longPathDistanceKm,
+}: StationPath): string | null {
+  const isNearAntipode = distanceKm > longPathDistanceKm / 3;
+  if (bearingDegrees === null || bearingUncertaintyDegrees === 180) {
+    return isNearAntipode
+      ? 'This station is almost exactly opposite you on the globe, so any heading may reach it.'
+      : 'You are too close to tell the direction from what is known of its position.';
+  }
+  if (bearingUncertaintyDegrees < MIN_REPORTED_UNCERTAINTY_DEGREES) return null;
+  return `Its exact position is unknown, so these headings can be ${Math.round(bearingUncertaintyDegrees)}° off.`;
+}
+
+function describeDeclination(declinationDegrees: number, date: Date): string {
+  const angle = `${Math.abs(declinationDegrees).toFixed(1)}° ${declinationDegrees < 0 ? 'W' : 'E'}`;
+  const expiryNote = isMagneticModelExpired(date) ? ' This model has expired: update the app.' : '';
+  return `Magnetic declination at your end: ${angle} (WMM2025).${expiryNote}`;
+}
+
+/** Renders nothing without an origin: Station Detail asks for one. */
+export function AimCard({ stationPosition }: StationProps) {
+  const origin = useOrigin();
+  const date = new Date(useCurrentMinute());
+  const [selectedPathType, setSelectedPathType] = useState<PathType>('short');
+  if (!origin) return null;
+
+  const path = computeStationPath(origin.position, stationPosition);
+  const declinationDegrees = computeDeclination(origin.position, date);
+  const { bearingDegrees } = getPathLeg(path, selectedPathType);
+  const headingLimit = describeHeadingLimit(path);
+
+  return (
+    <Card title="Aim the antenna">
+      <View role="radiogroup" aria-label="Path" style={styles.options}>
+        {(['short', 'long'] as const).map((pathType) => (
+          <PathOption
+            key={pathType}
+            pathType={pathType}
+            leg={getPathLeg(path, pathType)}
+            declinationDegrees={declinationDegrees}
+            isSelected={pathType === selectedPathType}
+            onSelect={() => setSelectedPathType(pathType)}
+          />
+        ))}
+      </View>
+      {headingLimit !== null && (
+        <AppText variant="small" tone="secondary">
+          {headingLimit}
+        </AppText>
+      )}
+      {bearingDegrees !== null && (
+        <>
+          <HeadingDial
+            magneticBearingDegrees={toMagneticBearing(bearingDegrees, declinationDegrees)}
+            isNearMagneticPole={isNearMagneticPole(origin.position, date)}
+          />
+          <AppText variant="caption" tone="muted" style={layout.centeredText}>
+            {describeDeclination(declinationDegrees, date)}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

@@ -1,0 +1,101 @@
+import { formatDistance, type DistanceUnits } from '@callsign-lookup/core';
+import { colors } from '../../../ui/tokens';
+import type { MapMarker } from '../buildMapScene';
+import { mapColors, MARKER_STYLE, PLACE_STYLES, toCoordinates } from '../mapLayers';
+import { loadPlaces } from '../tiles/baseMap';
+import { listRingDistances, type AzimuthalView } from './azimuthalView';
+
+/** The advance of every Geist Mono glyph, in em. */
+const CHARACTER_WIDTH = 0.6;
+const LABEL_GAP_PX = 3;
+const RING_FONT_SIZE = 9;
+
+type Point = [x: number, y: number];
+
+/** `x` and `y` are the centre of the text. */
+export interface Label {
+  text: string;
+  x: number;
+  y: number;
+  fontSize: number;
+  color: string;
+  cityPoint?: Point;
+}
+
+export type ProjectedMarker = MapMarker & { point: Point };
+
+function getHalfWidth({ text, fontSize }: Label): number {
+  return (text.length * fontSize * CHARACTER_WIDTH) / 2;
+}
+
+function areOverlapping(first: Label, second: Label): boolean {
+  return (
+    Math.abs(first.y - second.y) < (first.fontSize + second.fontSize) / 2 + LABEL_GAP_PX &&
+    Math.abs(first.x - second.x) < getHalfWidth(first) + getHalfWidth(second) + LABEL_GAP_PX
+  );
+}
+
+export function projectMarkers(
+  { projection, radiusPx }: AzimuthalView,
+  markers: MapMarker[],
+): ProjectedMarker[] {
+  return markers
+    .map((marker) => ({ ...marker, point: projection(toCoordinates(marker.position))! }))
+    .filter(({ point }) => Math.hypot(...point) <= radiusPx + 1);
+}
+
+function createMarkerLabel(
+  { label: text, labelSide, kind, point: [x, y] }: ProjectedMarker,
+  radiusPx: number,
+): Label {
+  const { fontSize, radius } = MARKER_STYLE;
+  // The path is radial here, so the station's label goes outward unless the bearing scale is in the way.
+  const isNearRim = Math.hypot(x, y) > radiusPx - 2 * fontSize;
+  const isAbove = kind === 'origin' ? labelSide === 'above' : y < 0 !== isNearRim;
+  const label = {
+    text,
+    x,
+    y: y + (isAbove ? -1 : 1) * (radius + 0.8 * fontSize),
+    fontSize,
+    color: mapColors.origin,
+  };
+  const maxX = Math.max(radiusPx - getHalfWidth(label), 0);
+  return { ...label, x: Math.min(Math.max(x, -maxX), maxX) };
+}
+
+/** Returns the labels of the markers, then of each distance ring and place that has room inside the disc. */
+export function layOutLabels(view: AzimuthalView, markers: ProjectedMarker[], units: DistanceUnits): Label[] {
+  const { projection, radiusPx, rangeKm, bounds, zoom } = view;
+  const stationY = markers.find(({ kind }) => kind === 'station')?.point[1] ?? 0;
+  const ringLabels = listRingDistances(rangeKm, units).map((distanceKm): Label => ({
+    text: formatDistance(distanceKm, units),
+    x: 0,
+    y: ((stationY > 0 ? -1 : 1) * radiusPx * distanceKm) / rangeKm,
+    fontSize: RING_FONT_SIZE,
+    color: colors.textSecondary,
+  }));
+  const placeLabels = loadPlaces(bounds, zoom).map(({ name, kind, coordinates }): Label => {
+    const [x, y] = projection(coordinates)!;
+    const label = { text: name, x, y, ...PLACE_STYLES[kind] };
+    return kind === 'city' ? { ...label, y: y + 0.85 * label.fontSize, cityPoint: [x, y] } : label;
+  });
+
+  const pinBoxes = markers.map(({ point: [x, y] }): Label => ({
+    text: ' ',
+    x,
+    y,
+    fontSize: MARKER_STYLE.fontSize,
+    color: '',
+  }));
+  const labels = markers.map((marker) => createMarkerLabel(marker, radiusPx));
+  for (const label of [...ringLabels, ...placeLabels]) {
+    const cornerDistance = Math.hypot(
+      Math.abs(label.x) + getHalfWidth(label),
+      Math.abs(label.y) + label.fontSize / 2,
+    );
+    const isOverlapping = (other: Label) => areOverlapping(label, other);
+    if (cornerDistance < radiusPx && !labels.some(isOverlapping) && !pinBoxes.some(isOverlapping))
+      labels.push(label);
+  }
+  return labels;
+}

@@ -1,0 +1,52 @@
+import { useMemo, useState } from 'react';
+import type { MapCamera } from '../../../platform/MapView';
+import type { MapScene } from '../buildMapScene';
+import type { NightShapes, Size } from '../mapLayers';
+import { ZoomControls } from '../ZoomControls';
+import { constrainCamera, fitCamera } from './mercatorCamera';
+import { MercatorMap } from './MercatorMap';
+
+export interface InteractiveMapProps {
+  scene: MapScene;
+  nightShapes: NightShapes;
+  size: Size;
+}
+
+interface CameraState {
+  /** The state applies only to this fit, so a new scene or size is framed again. */
+  fittedCamera: MapCamera;
+  requestedCamera: MapCamera;
+  /** Differs from `requestedCamera` after a gesture. */
+  visibleCamera: MapCamera;
+}
+
+export function InteractiveMercatorMap({ scene, nightShapes, size }: InteractiveMapProps) {
+  const fittedCamera = useMemo(() => fitCamera(scene, size), [scene, size]);
+  const [state, setState] = useState<CameraState>();
+  const { requestedCamera, visibleCamera } =
+    state?.fittedCamera === fittedCamera
+      ? state
+      : { requestedCamera: fittedCamera, visibleCamera: fittedCamera };
+  const moveCamera = (camera: MapCamera) =>
+    setState({ fittedCamera, requestedCamera: camera, visibleCamera: camera });
+
+  return (
+    <>
+      <MercatorMap
+        isInteractive
+        scene={scene}
+        nightShapes={nightShapes}
+        size={size}
+        camera={requestedCamera}
+        visibleCamera={visibleCamera}
+        onCameraChange={(camera) => setState({ fittedCamera, requestedCamera, visibleCamera: camera })}
+      />
+      <ZoomControls
+        onZoom={(step) =>
+          moveCamera(constrainCamera({ ...visibleCamera, zoom: visibleCamera.zoom + step }, size))
+        }
+        onReset={() => moveCamera({ ...fittedCamera })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { FeatureCollection, GeoJsonProperties, Geometry } from 'geojson';
+import type { MapMarker } from '../buildMapScene';
+import { toCoordinates, type MapShapes } from '../mapLayers';
+import type { Place } from '../tiles/tileFormat';
+
+function createCollection(entries: [Geometry, GeoJsonProperties][]): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: entries.map(([geometry, properties]) => ({ type: 'Feature', geometry, properties })),
+  };
+}
+
+export function collectShapes(shapes: MapShapes): FeatureCollection {
+  return createCollection(
+    Object.entries(shapes)
+      .filter(([, geometry]) => geometry.type !== 'GeometryCollection' && geometry.coordinates.length > 0)
+      .map(([kind, geometry]) => [geometry, { kind }]),
+  );
+}
+
+export function collectPlaces(places: Place[]): FeatureCollection {
+  return createCollection(
+    places.map(({ kind, name, coordinates }) => [
+      { type: 'Point', coordinates },
+      { kind, label: name },
+    ]),
+  );
+}
+
+export function collectMarkers(markers: MapMarker[]): FeatureCollection {
+  return createCollection(
+    markers.map(({ position, ...properties }) => [
+      { type: 'Point', coordinates: toCoordinates(position) },
+      properties,
+    ]),
+  );
+}
