@@ -10,6 +10,8 @@ import { spacing } from '../../ui/tokens';
 import { useDeviceLocation, useDeviceLocationStore } from './DeviceLocationContext';
 import { MyGridSetting } from './MyGridSetting';
 
+export const LOCATING_MESSAGE = 'Finding your position…';
+
 /** Explains why there is no origin, and offers both ways to supply one. */
 export function LocationPrompt() {
   const { location } = usePlatform();
@@ -18,8 +20,7 @@ export function LocationPrompt() {
   const [isGridFieldVisible, setIsGridFieldVisible] = useState(false);
   const settingsLaunch = useMutation({ mutationFn: () => location.openSystemSettings() });
 
-  if (status === 'locating' && !isGridFieldVisible)
-    return <LoadingIndicator label="Finding your position…" />;
+  if (status === 'locating' && !isGridFieldVisible) return <LoadingIndicator label={LOCATING_MESSAGE} />;
   return (
     <View style={styles.prompt}>
       <AppText variant="heading">Enable location to see distance</AppText>

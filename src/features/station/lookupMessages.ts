@@ -6,3 +6,5 @@ export const LOOKUP_MESSAGES = {
   licenseServiceUnavailable: 'Lookup service unavailable',
   dxUnavailable: 'DX lookup unavailable',
 } as const;
+
+export const VFO_LABELS = { US: 'VFO A (US)', DX: 'VFO B (DX)' } as const;

@@ -1,0 +1,65 @@
+import {
+  isDxRecord,
+  spellCallsign,
+  type LicenseRecord,
+  type ParsedCallsign,
+  type StationRecord,
+} from '@callsign-lookup/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { DetailRow } from '../../ui/DetailRow';
+import { layout } from '../../ui/layout';
+import { LinkRow } from '../../ui/LinkRow';
+import { spacing } from '../../ui/tokens';
+import { useAppNavigation } from '../routes';
+import { LotwRow } from './LotwRow';
+import { formatRecordCredit, listRecordFields } from './recordFields';
+import { getDisplayedCallsign } from './stationCallsign';
+
+function TrusteeRow({ callsign, name }: NonNullable<LicenseRecord['trustee']>) {
+  const navigation = useAppNavigation();
+  if (callsign === null) return <DetailRow label="Trustee" value={name} />;
+  return (
+    <LinkRow
+      title={`Trustee: ${callsign}`}
+      subtitle={name ?? undefined}
+      aria-label={[`Trustee: ${spellCallsign(callsign)}`, name].filter(Boolean).join(', ')}
+      onPress={() => navigation.push('Station', { callsign, mode: 'US' })}
+    />
+  );
+}
+
+export const RecordCard = memo(function RecordCard({
+  query,
+  record,
+}: {
+  query: ParsedCallsign;
+  record: StationRecord;
+}) {
+  const navigation = useAppNavigation();
+  return (
+    <Card testID="record-card" title={isDxRecord(record) ? 'Callbook' : 'License'}>
+      <View style={[layout.bottomBorder, styles.fields]}>
+        {listRecordFields(query, record).map(({ label, value, isMonospace, accessibleValue }) => (
+          <DetailRow key={label} {...{ label, value, isMonospace, accessibleValue }} />
+        ))}
+        <LotwRow callsign={getDisplayedCallsign(query, record)} />
+      </View>
+      {!isDxRecord(record) && record.trustee && <TrusteeRow {...record.trustee} />}
+      {!isDxRecord(record) && (
+        <LinkRow
+          title="Callsign history"
+          subtitle="Every holder, dates and applications"
+          onPress={() => navigation.push('CallsignResearch', { callsign: record.callsign })}
+        />
+      )}
+      <AppText variant="caption" tone="muted">
+        {formatRecordCredit(record)}
+      </AppText>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ fields: { gap: spacing.sm, paddingBottom: spacing.md } });

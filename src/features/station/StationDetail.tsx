@@ -1,0 +1,61 @@
+import { isUsCallsign } from '@callsign-lookup/core';
+import { useState } from 'react';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { usePrefixInfo } from '../prefix/usePrefixInfo';
+import { NearMisses } from '../search/NearMisses';
+import { EndedLicenseNotice } from '../vanity/EndedLicenseNotice';
+import { CallsignHeading } from './CallsignHeading';
+import { DeferredSections } from './DeferredSections';
+import { locateStation } from './locateStation';
+import { LookupNotice } from './LookupNotice';
+import { getVisibleRecord } from './lookupResult';
+import { PathPanel } from './PathPanel';
+import { RecordCard } from './RecordCard';
+import { getDisplayedCallsign } from './stationCallsign';
+import { StationIdentity } from './StationIdentity';
+import { StationLocation } from './StationLocation';
+import type { StationQuery } from './stationQuery';
+import { useLookupPersistence } from './useLookupPersistence';
+import { useStationHeader } from './useStationHeader';
+import { useStationLookup } from './useStationLookup';
+import { useStructuralSharing } from './useStructuralSharing';
+
+export function StationDetail({ query }: { query: StationQuery }) {
+  const lookup = useStationLookup(query);
+  const { result } = lookup;
+  const record = getVisibleRecord(result);
+  const callsign = getDisplayedCallsign(query, record);
+  const scrollProps = useStationHeader(query, record);
+  useLookupPersistence(query, result);
+
+  const [typedGrid, setTypedGrid] = useState<string | null>(null);
+  const prefixInfo = usePrefixInfo(callsign);
+  const { mode, baseCallsign, isAwayFromHome } = query;
+  // An answer that confirms the cached position must not redraw the map and the cards.
+  const stationPosition = useStructuralSharing(
+    locateStation({ isAwayFromHome, record, prefixInfo, typedGrid }),
+  );
+
+  const isAwaitingRecord = result.status === 'loading' && !record;
+  const isLicenseMissing = mode === 'US' && (result.status === 'notFound' || (!record && !isAwaitingRecord));
+  return (
+    <ScrollContent {...scrollProps}>
+      <CallsignHeading callsign={callsign} />
+      <LookupNotice query={query} lookup={lookup} />
+      {record && (
+        <StationIdentity
+          query={query}
+          record={record}
+          isStoredRecord={result.status !== 'found' && result.fallback?.source === 'device'}
+        />
+      )}
+      <StationLocation {...{ query, record, stationPosition, typedGrid }} onTypedGridChange={setTypedGrid} />
+      <PathPanel stationPosition={stationPosition} isProvisional={isAwaitingRecord} />
+      {isLicenseMissing && isUsCallsign(baseCallsign) && <EndedLicenseNotice callsign={baseCallsign} />}
+      {mode === 'US' && result.status === 'notFound' && <NearMisses callsign={baseCallsign} />}
+      <DeferredSections {...{ callsign, stationPosition }} canMount={!isAwaitingRecord || lookup.isSlow}>
+        {record && <RecordCard query={query} record={record} />}
+      </DeferredSections>
+    </ScrollContent>
+  );
+}

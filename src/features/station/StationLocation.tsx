@@ -1,0 +1,85 @@
+import {
+  spellCallsign,
+  type ParsedCallsign,
+  type StationPosition,
+  type StationRecord,
+} from '@callsign-lookup/core';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { layout } from '../../ui/layout';
+import { colors, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { GridField } from '../location/GridField';
+import { useCountryTable } from '../prefix/useCountryTable';
+import { describeLocation, describePositionSource } from './describeLocation';
+
+interface StationLocationProps {
+  query: ParsedCallsign;
+  record: StationRecord | null;
+  stationPosition: StationPosition | null;
+  typedGrid: string | null;
+  onTypedGridChange: (grid: string | null) => void;
+}
+
+/** Where the station is, how well that is known, and the field for the grid that it sent on the air. */
+export const StationLocation = memo(function StationLocation({
+  query,
+  record,
+  stationPosition,
+  typedGrid,
+  onTypedGridChange,
+}: StationLocationProps) {
+  const [isEditing, setIsEditing] = useState(false);
+  const { flag, title, details } = describeLocation(query, record, useCountryTable());
+  const grid = stationPosition?.grid;
+  const isPrecise = stationPosition?.precision === 'address' || stationPosition?.precision === 'grid';
+  return (
+    <>
+      <View testID="station-location" style={layout.wrappingRow}>
+        <View accessible style={styles.description}>
+          <AppText variant="heading">
+            {flag !== '' && <AppText aria-hidden>{flag} </AppText>}
+            {title}
+          </AppText>
+          {details.length > 0 && (
+            <AppText variant="small" tone="secondary">
+              {details.join(' · ')}
+            </AppText>
+          )}
+          <AppText variant="caption" tone={isPrecise ? 'muted' : 'warning'}>
+            {describePositionSource(stationPosition, typedGrid !== null)}
+          </AppText>
+        </View>
+        <Touchable
+          aria-label={grid ? `Grid ${spellCallsign(grid)}. Change their grid` : 'Type their grid'}
+          aria-expanded={isEditing}
+          style={[layout.panel, layout.row, styles.gridButton]}
+          onPress={() => setIsEditing(!isEditing)}
+        >
+          <AppText variant={grid ? 'callsign' : 'small'}>{grid ?? 'Grid'}</AppText>
+          <Icon icon={Pencil} size={14} />
+        </Touchable>
+      </View>
+      {isEditing && (
+        <GridField
+          autoFocus
+          label="Their grid"
+          hint="The grid that this station sent replaces its position until you leave this screen."
+          grid={typedGrid}
+          onChange={(nextGrid) => {
+            onTypedGridChange(nextGrid);
+            setIsEditing(false);
+          }}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  description: { flexBasis: '52%', flexGrow: 1, flexShrink: 1 },
+  gridButton: { paddingHorizontal: spacing.sm, borderColor: colors.controlBorder },
+});

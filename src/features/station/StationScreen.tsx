@@ -1,0 +1,43 @@
+import { useEffect, useMemo } from 'react';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { AccentProvider } from '../../ui/tone';
+import { InputCorrections } from '../home/InputCorrections';
+import type { ScreenProps } from '../routes';
+import { StationDetail } from './StationDetail';
+import { parseStationQuery } from './stationQuery';
+
+export function StationScreen({ navigation, route }: ScreenProps<'Station'>) {
+  const { callsign: callsignText, mode: modeText } = route.params;
+  const query = useMemo(() => parseStationQuery(callsignText, modeText), [callsignText, modeText]);
+
+  useEffect(() => {
+    if (!query) navigation.setOptions({ title: 'Station', headerRight: undefined });
+    // The screens above this one read their accent from its `mode` parameter.
+    else if (query.mode !== modeText) navigation.setParams({ mode: query.mode });
+  }, [navigation, query, modeText]);
+
+  if (!query)
+    return (
+      <ScrollContent>
+        <Notice
+          tone="error"
+          title="Not a valid callsign"
+          message="The link that you opened does not name a station."
+        />
+        <InputCorrections text={callsignText} onSelect={(callsign) => navigation.setParams({ callsign })} />
+        <Button
+          variant="primary"
+          label="Type a callsign"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+        />
+      </ScrollContent>
+    );
+  return (
+    <AccentProvider mode={query.mode}>
+      {/* A new key discards the state and aborts the request of the previous query. */}
+      <StationDetail key={`${query.mode}:${query.callsign}`} query={query} />
+    </AccentProvider>
+  );
+}
