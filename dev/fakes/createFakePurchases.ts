@@ -13,16 +13,11 @@ export interface FakePurchases extends Purchases {
   isAcknowledged: () => boolean;
 }
 
-function createMemoryStorage(): AccountStorage {
-  const values = new Map<string, string>();
-  return { getString: (key) => values.get(key), setString: (key, value) => values.set(key, value) };
-}
-
 /**
  * `accountStorage` holds the store account, so it must outlive the app's own storage to simulate a reinstall.
  * A new instance finds an acknowledged purchase only after `syncTransactions`, which is a real store's worst case.
  */
-export function createFakePurchases(accountStorage = createMemoryStorage()): FakePurchases {
+export function createFakePurchases(accountStorage: AccountStorage): FakePurchases {
   const listeners = new Set<(transaction: StoreTransaction) => void>();
   let behavior: StoreBehavior = 'approve';
   let isSynced = false;

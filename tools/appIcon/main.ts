@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { accentColors, colors } from '../../src/ui/tokens';
+import { getChromiumLaunchOptions } from '../../test/e2e/support/chromium';
 import { CANVAS_SIZE, ICON_STROKES } from './iconShapes';
 
 const ANDROID_RESOURCE_DIRECTORY = path.join(__dirname, '../../android/app/src/main/res');
@@ -57,7 +58,7 @@ async function writeIosIcon(): Promise<void> {
     ({ pathData, color, width }) =>
       `<path fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" d="${pathData}"/>`,
   );
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage({ viewport: { width: IOS_ICON_PIXELS, height: IOS_ICON_PIXELS } });
     await page.setContent(
