@@ -10,6 +10,7 @@ import { usePropagationAutoRefresh } from '../features/propagation/usePropagatio
 import type { StackParams } from '../features/routes';
 import { StationScreen } from '../features/station/StationScreen';
 import { CallsignResearchScreen } from '../features/vanity/CallsignResearchScreen';
+import { fontFamilies } from '../ui/tokens';
 import { StationAccent } from './StationAccent';
 import { TabNavigator } from './TabNavigator';
 
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShadowVisible: false,
+  headerTitleStyle: { fontFamily: fontFamilies.system },
   headerBackTitle: 'Back',
   headerBackButtonDisplayMode: 'minimal',
 };

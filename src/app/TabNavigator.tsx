@@ -13,13 +13,13 @@ import type { TabParams } from '../features/routes';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Icon } from '../ui/Icon';
-import { accentColors, colors } from '../ui/tokens';
+import { accentColors, colors, fontFamilies } from '../ui/tokens';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const styles = StyleSheet.create({
   tabBar: { backgroundColor: colors.panel },
-  label: { fontSize: 11 },
+  label: { fontFamily: fontFamilies.system, fontSize: 11 },
   selectionMark: { position: 'absolute', top: -6, width: 36, height: 2, backgroundColor: accentColors.US },
 });
 

@@ -60,5 +60,5 @@ export function StationRow({
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', paddingVertical: spacing.sm },
+  row: { justifyContent: 'center', gap: 2, paddingVertical: spacing.sm },
 });

@@ -30,7 +30,11 @@ export const ICON_SIZE = 20;
 /** The system text size enlarges a font up to this size. */
 export const MAX_SCALED_FONT_SIZE = 44;
 
-export const fontFamilies = { mono: 'GeistMono-Medium', monoBold: 'GeistMono-Bold' } as const;
+export const fontFamilies = {
+  system: 'System',
+  mono: 'GeistMono-Medium',
+  monoBold: 'GeistMono-Bold',
+} as const;
 
 export const typography = {
   display: { fontFamily: fontFamilies.monoBold, fontSize: 40, lineHeight: 48 },
