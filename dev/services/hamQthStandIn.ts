@@ -18,8 +18,8 @@ function sendProblem(response: Response, status: number, detail?: string): void 
 }
 
 /** Answers as HamQTH's API v2 does. A compound call without its own record gives the home record. */
-export function createHamQthStandIn(): Router {
-  const stations = new Map(SAMPLE_DX_STATIONS.map((station) => [station.callsign, station]));
+export function createHamQthStandIn(callbook = SAMPLE_DX_STATIONS): Router {
+  const stations = new Map(callbook.map((station) => [station.callsign, station]));
   const expiryTimesByAuthorization = new Map<string | undefined, number>();
   return Router()
     .post('/login', json(), (request, response) => {

@@ -9,22 +9,30 @@ const MAX_OUTPUT_LENGTH = 1_000_000;
 const UNREACHABLE_URL = 'http://127.0.0.1:0';
 
 /** Runs a production command in a child process, with `environment` as its only settings. */
-export function spawnCommand(commandName: 'server' | 'worker', environment: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', `server/src/commands/${commandName}.ts`], {
-    cwd: PROJECT_DIRECTORY,
-    env: {
-      ...Object.fromEntries(
-        Object.entries(process.env).filter(([name]) => /^(PG.*|PATH|HOME|USER|TMPDIR)$/.test(name)),
-      ),
-      HOST: '127.0.0.1',
-      PORT: '0',
-      HAMQTH_URL: UNREACHABLE_URL,
-      FCC_URL: UNREACHABLE_URL,
-      LOTW_URL: UNREACHABLE_URL,
-      COUNTRY_FILE_URL: UNREACHABLE_URL,
-      ...environment,
+export function spawnCommand(
+  commandName: 'server' | 'worker' | 'ingest',
+  environment: Record<string, string>,
+  commandArguments: string[] = [],
+) {
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', `server/src/commands/${commandName}.ts`, ...commandArguments],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: {
+        ...Object.fromEntries(
+          Object.entries(process.env).filter(([name]) => /^(PG.*|PATH|HOME|USER|TMPDIR)$/.test(name)),
+        ),
+        HOST: '127.0.0.1',
+        PORT: '0',
+        HAMQTH_URL: UNREACHABLE_URL,
+        FCC_URL: UNREACHABLE_URL,
+        LOTW_URL: UNREACHABLE_URL,
+        COUNTRY_FILE_URL: UNREACHABLE_URL,
+        ...environment,
+      },
     },
-  });
+  );
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk: Buffer) => {
