@@ -5,8 +5,10 @@ import {
   describeDistance,
   formatBearing,
   formatDistance,
+  getPathLeg,
   isRegionCentre,
   type DistanceUnits,
+  type PathType,
   type Position,
   type StationPosition,
 } from '@callsign-lookup/core';
@@ -16,7 +18,7 @@ export interface Readout {
   accessibleText: string;
 }
 
-interface PathReadout {
+export interface PathReadout {
   /** `null` where no single direction applies. */
   heading: Readout | null;
   distance: Readout;
@@ -38,16 +40,18 @@ function roundEstimate(distanceKm: number, units: DistanceUnits): number {
   return Number(convertDistance(distanceKm, units).toPrecision(2)) / convertDistance(1, units);
 }
 
-/** Formats the short path with no more precision than `station` has. */
+/** Formats a path with no more precision than `station` has. */
 export function createPathReadout(
   origin: Position,
   station: StationPosition,
   units: DistanceUnits,
+  pathType: PathType = 'short',
 ): PathReadout {
-  const { distanceKm, longPathDistanceKm, bearingDegrees } = computeStationPath(origin, station);
+  const path = computeStationPath(origin, station);
+  const { distanceKm, bearingDegrees } = getPathLeg(path, pathType);
   const isEstimate = isRegionCentre(station) || station.precision === 'zip';
-  const isNearby = bearingDegrees === null && distanceKm < longPathDistanceKm / 3;
-  const isUpperBound = isEstimate && isNearby;
+  const isNearby = bearingDegrees === null && !path.isNearAntipode;
+  const isUpperBound = isEstimate && isNearby && pathType === 'short';
   const qualifier = QUALIFIERS[isUpperBound ? 'upperBound' : isEstimate ? 'approximate' : 'exact'];
   const unroundedKm = isUpperBound ? distanceKm + station.radiusKm : distanceKm;
   const displayedKm = isRegionCentre(station) ? roundEstimate(unroundedKm, units) : unroundedKm;
