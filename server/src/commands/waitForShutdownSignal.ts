@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers';
+
 /** Below the 10 s after which container runtimes send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 9_000;
 

@@ -87,6 +87,10 @@ test.each([
     { location: [], qsl: [], qth: 7 },
     { grid: null, qslManager: null, qth: null },
   ],
+  [
+    { dxcc: '192', cq: '27' },
+    { dxcc: 192, cqZone: 27 },
+  ],
 ])('%j is normalized field by field', (fields, expected) => {
   expect(parseRecord({ callsign: 'JA1XQA', ...fields })).toMatchObject(expected);
 });

@@ -12,6 +12,11 @@ function toOptionalField<Value>(schema: z.ZodType<Value>) {
   return schema.nullable().catch(null);
 }
 
+function createCodeSchema(maxValue: number) {
+  const integerSchema = z.int().min(1).max(maxValue);
+  return toOptionalField(integerSchema.or(z.string().transform(Number).pipe(integerSchema)));
+}
+
 /** PostgreSQL's `jsonb` rejects NUL and unpaired surrogates. */
 const textSchema = toOptionalField(
   z.string().transform((text) => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim() || null),
@@ -31,9 +36,9 @@ const callbookSchema = z.object({
   nick: textSchema,
   qth: textSchema,
   country: textSchema,
-  dxcc: toOptionalField(z.int().min(1).max(999)),
-  cq: toOptionalField(z.int().min(1).max(40)),
-  itu: toOptionalField(z.int().min(1).max(90)),
+  dxcc: createCodeSchema(999),
+  cq: createCodeSchema(40),
+  itu: createCodeSchema(90),
   location: toOptionalField(z.object({ grid: toOptionalField(gridSchema) })),
   address: toOptionalField(z.object({ name: textSchema })),
   qsl: toOptionalField(

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@callsign-lookup/core';
 import { z } from 'zod';
 import { UpstreamError } from '../upstream/UpstreamError';
 
-const ROW_PATTERN = /^([A-Z0-9/]{1,32}),(\d{4}-\d\d-\d\d),\d\d:\d\d:\d\d$/i;
+const ROW_PATTERN = /^([A-Z0-9/]{1,32})\s*,\s*(\d{4}-\d\d-\d\d)\s*,\s*\d\d:\d\d:\d\d$/i;
 const MAX_MALFORMED_FRACTION = 0.01;
 /** LoTW opened in 2003. */
 const MIN_UPLOAD_DATE = '2003-01-01';

@@ -116,6 +116,7 @@ describe('parseLotwActivity', () => {
     ['CRLF', LOTW_CSV.replaceAll('\n', '\r\n')],
     ['a byte order mark', `\ufeff${LOTW_CSV}`],
     ['blank lines', LOTW_CSV.replaceAll('\n', '\n\n')],
+    ['padded fields', LOTW_CSV.replaceAll(',', ' , ')],
     ['no final newline', LOTW_CSV.trimEnd()],
     ['lower case', LOTW_CSV.toLowerCase()],
     ['an older duplicate', `${LOTW_CSV}K9ZZQ,2020-01-01,00:00:00\n`],
