@@ -6,7 +6,10 @@ const FORECAST_PATH = '/json/solar-cycle/predicted-solar-cycle.json';
 const TIMEOUT_MS = 10_000;
 
 const rowsSchema = z.array(
-  z.object({ 'time-tag': z.string().regex(/^\d{4}-\d\d$/), predicted_ssn: z.number().nullable() }),
+  z.object({
+    'time-tag': z.string().regex(/^\d{4}-\d\d$/),
+    predicted_ssn: z.union([z.number(), z.string().transform(Number.parseFloat)]).nullable(),
+  }),
 );
 
 /** Reads NOAA's predicted solar cycle. Throws when `json` is invalid or lacks the month of `fetchedAt`. */
@@ -15,7 +18,7 @@ export function parseSunspotForecast(json: string, fetchedAt: number): SunspotFo
   for (const { 'time-tag': month, predicted_ssn: sunspotNumber } of rowsSchema.parse(
     JSON.parse(json.trim()),
   )) {
-    // NOAA writes -1 for a missing value.
+    // NOAA writes -1 for a missing value, and some of its products write numbers as text.
     if (sunspotNumber !== null && sunspotNumber >= 0) forecast.sunspotNumberByMonth[month] = sunspotNumber;
   }
   if (getForecastSunspotNumber(forecast, fetchedAt) === undefined)

@@ -1,4 +1,4 @@
-import type { Position } from '../geo';
+import type { PathType, Position } from '../geo';
 import type { HfBand } from './bands';
 
 export const HOURS_PER_DAY = 24;
@@ -14,7 +14,7 @@ export const SNR_FLOOR_DB_HZ = -30;
 export interface Circuit {
   from: Position;
   to: Position;
-  pathType: 'short' | 'long';
+  pathType: PathType;
   /** 1 to 12. */
   month: number;
   smoothedSunspotNumber: number;

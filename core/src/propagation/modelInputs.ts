@@ -6,7 +6,7 @@ import { RADIANS_PER_DEGREE } from '../geo/angles';
 import { EARTH_RADIUS_KM } from '../geo/greatCircle';
 import type { Position } from '../geo/position';
 import { type Circuit, HOURS_PER_DAY, TRAINED_DISTANCE_KM, TRAINED_SUNSPOT_NUMBER } from './circuit';
-import { clamp } from './clamp';
+import { clamp } from '../clamp';
 
 interface Vector {
   x: number;

@@ -16,8 +16,9 @@ export interface OperatingSetup {
 export const REQUIRED_SNR_DB_HZ: Record<OperatingMode, number> = { FT8: 13, CW: 24, SSB: 38 };
 
 const REFERENCE_POWER_WATTS = 100;
-const DIPOLE_GAIN_DBI = 2.15;
-const ANTENNA_GAINS_DBI: Record<AntennaType, number> = { compromise: -5, wire: DIPOLE_GAIN_DBI, beam: 8 };
+/** A dipole over ground, at the low angles of DX paths. The other station is assumed to listen on one. */
+const DIPOLE_GAIN_DBI = 3;
+const ANTENNA_GAINS_DBD: Record<AntennaType, number> = { compromise: -7, wire: 0, beam: 6 };
 
 /** The limits of 47 CFR 97.313. FT8 on 60 m is in the low-power segment; CW and SSB can use the channels. */
 const MAX_30M_POWER_WATTS = 200;
@@ -28,9 +29,9 @@ function computePowerGainDb(powerWatts: number): number {
 }
 
 /** A beam covers 20 to 10 m; its owner is assumed to use a wire on the lower bands. */
-function getAntennaGainDbi(antenna: AntennaType, band: HfBand): number {
+function getAntennaGainDbd(antenna: AntennaType, band: HfBand): number {
   const isBelowBeamRange = BAND_FREQUENCIES_MHZ[band] < BAND_FREQUENCIES_MHZ['20m'];
-  return ANTENNA_GAINS_DBI[antenna === 'beam' && isBelowBeamRange ? 'wire' : antenna];
+  return ANTENNA_GAINS_DBD[antenna === 'beam' && isBelowBeamRange ? 'wire' : antenna];
 }
 
 /**
@@ -43,7 +44,7 @@ export function computeOpeningThreshold(
 ): number | null {
   if (band === '30m' && mode === 'SSB') return null;
   const legalPowerWatts = band === '30m' ? Math.min(powerWatts, MAX_30M_POWER_WATTS) : powerWatts;
-  const gainDb = computePowerGainDb(legalPowerWatts) + getAntennaGainDbi(antenna, band);
-  const maxGainDb = band === '60m' ? computePowerGainDb(MAX_60M_ERP_WATTS[mode]) + DIPOLE_GAIN_DBI : Infinity;
-  return REQUIRED_SNR_DB_HZ[mode] - Math.min(gainDb, maxGainDb);
+  const erpGainDb = computePowerGainDb(legalPowerWatts) + getAntennaGainDbd(antenna, band);
+  const maxErpGainDb = band === '60m' ? computePowerGainDb(MAX_60M_ERP_WATTS[mode]) : Infinity;
+  return REQUIRED_SNR_DB_HZ[mode] - Math.min(erpGainDb, maxErpGainDb) - 2 * DIPOLE_GAIN_DBI;
 }

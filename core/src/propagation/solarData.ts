@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, toCalendarDate } from '../dates/calendarDate';
 import { TRAINED_SUNSPOT_NUMBER } from './circuit';
-import { clamp } from './clamp';
+import { clamp } from '../clamp';
 
 const MIN_STORM_K_INDEX = 5;
 /** The ionosphere needs about a day to recover from a storm. An older K index says nothing about the present. */

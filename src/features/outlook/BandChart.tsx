@@ -11,7 +11,7 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
 import { BORDER_WIDTH, colors, spacing } from '../../ui/tokens';
-import { ChartRow, getHourWidth, HourTicks } from './ChartRow';
+import { ChartRow, getHourWidth, HourTicks, TICK_HOURS } from './ChartRow';
 import { describeBandOutlook, formatBand, formatHour } from './outlookText';
 
 /** The plots' coordinate system: each hour is a square of this size, stretched to fill its row. */
@@ -20,13 +20,15 @@ const CELL_SIZE = 12;
 /** The height of a bar carries the rating, so the chart reads without colour. */
 const BARS: { rating: SignalRating; label: string; height: number; color: string }[] = [
   { rating: 'good', label: 'Good', height: 10, color: colors.positive },
-  { rating: 'fair', label: 'Fair', height: 6.5, color: colors.warning },
-  { rating: 'weak', label: 'Weak', height: 3.25, color: colors.textSecondary },
+  { rating: 'fair', label: 'Fair', height: 6, color: colors.warning },
+  { rating: 'weak', label: 'Weak', height: 2.75, color: colors.textSecondary },
   { rating: 'closed', label: 'Closed', height: 0.5, color: colors.controlBorder },
 ];
 
+const GRID_PATH = TICK_HOURS.map((hourUtc) => `M${hourUtc * CELL_SIZE} 0h0.75V${CELL_SIZE}h-0.75z`).join('');
+
 function formatBarPath(hourUtc: number, height: number): string {
-  return `M${hourUtc * CELL_SIZE + 1.5} ${CELL_SIZE - 1}v${-height}h${CELL_SIZE - 3}v${height}z`;
+  return `M${hourUtc * CELL_SIZE + 1.5} ${(CELL_SIZE + height) / 2}v${-height}h${CELL_SIZE - 3}v${height}z`;
 }
 
 /** Fills its row with the highlighted current hour and, above that, the SVG `children`. */
@@ -41,6 +43,7 @@ function Plot({ currentHourUtc, children }: { currentHourUtc: number; children: 
           viewBox={`0 0 ${HOURS_PER_DAY * CELL_SIZE} ${CELL_SIZE}`}
           preserveAspectRatio="none"
         >
+          <Path fill={colors.border} d={GRID_PATH} />
           {children}
         </Svg>
       </View>
@@ -137,6 +140,7 @@ export function BandChart({ outlooks, predictions, currentHourUtc }: BandChartPr
       <ChartRow label="UTC">
         <HourTicks formatTick={(hourUtc) => formatHour(hourUtc).slice(0, 2)} />
       </ChartRow>
+      <Legend />
       <ChartRow label="MUF" description={describeMuf(mufsMhz)}>
         <Plot currentHourUtc={currentHourUtc}>
           <Path
@@ -149,7 +153,6 @@ export function BandChart({ outlooks, predictions, currentHourUtc }: BandChartPr
       <ChartRow label="MHz">
         <HourTicks formatTick={(hourUtc) => mufsMhz[hourUtc]!.toFixed(0)} />
       </ChartRow>
-      <Legend />
     </View>
   );
 }
@@ -171,6 +174,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.text,
   },
-  legend: { columnGap: spacing.md, paddingTop: spacing.xs },
+  legend: { justifyContent: 'center', columnGap: spacing.md, paddingBottom: spacing.sm },
   legendItem: { gap: spacing.xs },
 });

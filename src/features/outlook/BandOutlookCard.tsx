@@ -1,4 +1,10 @@
-import { isRegionCentre, type StationPosition } from '@callsign-lookup/core';
+import {
+  computeBandOutlooks,
+  isRegionCentre,
+  recommendBands,
+  type BandRecommendation,
+  type StationPosition,
+} from '@callsign-lookup/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -12,10 +18,9 @@ import { OutlookUnavailable } from './OutlookUnavailable';
 import { StormWarning } from './OutlookWarning';
 import { useBandOutlook, useOutlookInputs, type OutlookInputs } from './useBandOutlook';
 
-function LongPathHint({ inputs }: { inputs: OutlookInputs }) {
-  const { recommendation } = useBandOutlook(inputs, 'long');
+function OpenBandsHint({ label, recommendation }: { label: string; recommendation: BandRecommendation }) {
   if (recommendation.status !== 'openNow') return null;
-  const hint = `Long path open now: ${formatBandList(recommendation.bands)}`;
+  const hint = `${label}: ${formatBandList(recommendation.bands)}`;
   return (
     <AppText variant="small" aria-label={expandForSpeech(hint)}>
       {hint}
@@ -23,8 +28,13 @@ function LongPathHint({ inputs }: { inputs: OutlookInputs }) {
   );
 }
 
+function LongPathHint({ inputs }: { inputs: OutlookInputs }) {
+  const { recommendation } = useBandOutlook(inputs, 'long');
+  return <OpenBandsHint label="Open now by long path" recommendation={recommendation} />;
+}
+
 function OutlookSummary({ inputs, onPress }: { inputs: OutlookInputs; onPress: () => void }) {
-  const { recommendation, setup } = useBandOutlook(inputs, 'short');
+  const { recommendation, setup, predictions, currentHourUtc } = useBandOutlook(inputs, 'short');
   return (
     <>
       <Touchable
@@ -35,8 +45,17 @@ function OutlookSummary({ inputs, onPress }: { inputs: OutlookInputs; onPress: (
         <OutlookHeadline recommendation={recommendation} setup={setup} />
         <Icon icon={ChevronRight} tone="muted" />
       </Touchable>
-      {recommendation.status !== 'openNow' && inputs.coverage === 'bothPaths' && (
-        <LongPathHint inputs={inputs} />
+      {recommendation.status !== 'openNow' && (
+        <>
+          <OpenBandsHint
+            label="Open now for FT8"
+            recommendation={recommendBands(
+              computeBandOutlooks(predictions, { ...setup, mode: 'FT8' }),
+              currentHourUtc,
+            )}
+          />
+          {inputs.coverage === 'bothPaths' && <LongPathHint inputs={inputs} />}
+        </>
       )}
       <StormWarning time={inputs.time} />
       <AppText variant="caption" tone="muted">

@@ -1,4 +1,4 @@
-import type { Circuit } from '@callsign-lookup/core';
+import type { PathType } from '@callsign-lookup/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
@@ -10,6 +10,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { LocationPrompt } from '../location/LocationPrompt';
+import { PATH_TYPE_LABELS } from '../map/describeMap';
 import type { ScreenProps } from '../routes';
 import { BandChart } from './BandChart';
 import { AssumptionsCard, OpeningHoursCard } from './OutlookDetails';
@@ -20,13 +21,10 @@ import { OutlookWarning, StormWarning } from './OutlookWarning';
 import { SetupControls } from './SetupControls';
 import { useBandOutlook, useOutlookInputs, type OutlookInputs } from './useBandOutlook';
 
-const PATH_OPTIONS = [
-  { value: 'short', label: 'Short path' },
-  { value: 'long', label: 'Long path' },
-] as const;
+const PATH_OPTIONS = (['short', 'long'] as const).map((value) => ({ value, label: PATH_TYPE_LABELS[value] }));
 
 function OutlookContent({ inputs }: { inputs: OutlookInputs }) {
-  const [pathType, setPathType] = useState<Circuit['pathType']>('short');
+  const [pathType, setPathType] = useState<PathType>('short');
   const { setup, currentHourUtc, predictions, outlooks, recommendation } = useBandOutlook(inputs, pathType);
   useAnnouncement(expandForSpeech(formatRecommendation(recommendation)));
   return (

@@ -7,7 +7,8 @@ import { spacing } from '../../ui/tokens';
 
 /** Labels are padded to this length in a monospaced face, which aligns the plots at any text size. */
 const LABEL_LENGTH = 4;
-const TICK_HOURS = [0, 4, 8, 12, 16, 20];
+
+export const TICK_HOURS = [0, 6, 12, 18];
 
 /** Returns the width of `hourCount` hours, relative to a plot. */
 export function getHourWidth(hourCount: number): DimensionValue {
@@ -37,7 +38,7 @@ export function ChartRow({ label = '', description, children }: ChartRowProps) {
   );
 }
 
-/** One text at every fourth hour, starting at that hour's left edge. */
+/** One text for each of `TICK_HOURS`, starting at that hour's left edge. */
 export function HourTicks({ formatTick }: { formatTick: (hourUtc: number) => string }) {
   return TICK_HOURS.map((hourUtc) => (
     <AppText

@@ -28,7 +28,7 @@ export function OpeningHoursCard({ outlooks }: { outlooks: BandOutlook[] }) {
 
 export function AssumptionsCard({ inputs: { solarInput, stationPosition } }: { inputs: OutlookInputs }) {
   const paragraphs = [
-    'A band counts as open when your signal should be readable on at least half of the days this month, at a quiet site whose antenna has no gain. Storms, flares and sporadic E are not included.',
+    'A band counts as open when your signal should be readable on at least half of the days this month, at a quiet site with a dipole. Storms, flares and sporadic E are not included.',
     'The MUF is the highest frequency that the path supports on half of the days.',
     formatSolarInput(solarInput),
     ...(isRegionCentre(stationPosition)

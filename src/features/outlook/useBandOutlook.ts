@@ -4,9 +4,9 @@ import {
   predictBands,
   recommendBands,
   selectSolarInput,
-  type Circuit,
   type OperatingSetup,
   type PathCoverage,
+  type PathType,
   type Position,
   type SolarInput,
   type StationPosition,
@@ -51,7 +51,7 @@ export function useOutlookInputs(
 
 export function useBandOutlook(
   { from, stationPosition, solarInput, time }: OutlookInputs,
-  pathType: Circuit['pathType'],
+  pathType: PathType,
 ) {
   const setup: OperatingSetup = {
     mode: useSetting('outlookMode'),

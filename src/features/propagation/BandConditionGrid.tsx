@@ -5,7 +5,7 @@ import { EMPTY_VALUE } from '../../ui/DetailRow';
 import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import type { Tone } from '../../ui/tone';
-import { groupConditionsByRange, type RangeConditions } from './snapshotText';
+import { describeConditions, groupConditionsByRange, type RangeConditions } from './snapshotText';
 
 const CONDITION_TONES = { Good: 'positive', Fair: 'warning', Poor: 'error' } satisfies Record<string, Tone>;
 const TIME_COLUMNS = [
@@ -53,9 +53,14 @@ export function BandConditionGrid({
   isStale: boolean;
 }) {
   const rows = groupConditionsByRange(snapshot);
+  if (rows.length === 0) return null;
   const splitIndex = Math.ceil(rows.length / 2);
   return (
-    <View style={[layout.wrappingRow, styles.grid]}>
+    <View
+      role="img"
+      aria-label={rows.map(describeConditions).join(' ')}
+      style={[layout.wrappingRow, styles.grid]}
+    >
       <ConditionTable rows={rows.slice(0, splitIndex)} isStale={isStale} />
       <ConditionTable rows={rows.slice(splitIndex)} isStale={isStale} />
     </View>

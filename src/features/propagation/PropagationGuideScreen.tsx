@@ -11,6 +11,9 @@ import { formatSnapshotTime } from './snapshotText';
 import { SNAPSHOT_DOCUMENT } from './solarDocuments';
 import { findIndexLevel, SOLAR_INDICES, type SolarIndex } from './solarIndices';
 
+/** Padding in a monospaced face aligns the column at any text size. */
+const RANGE_LENGTH = 6;
+
 function IndexCard({ solarIndex, value }: { solarIndex: SolarIndex; value: number | null }) {
   const currentLevel = findIndexLevel(solarIndex, value);
   const reading = (
@@ -26,7 +29,7 @@ function IndexCard({ solarIndex, value }: { solarIndex: SolarIndex; value: numbe
           const isCurrent = level === currentLevel;
           return (
             <View
-              key={level.range}
+              key={level.range.padEnd(RANGE_LENGTH, '\u00A0')}
               accessible
               style={[layout.wrappingRow, styles.level, isCurrent && styles.currentLevel]}
             >
@@ -34,9 +37,8 @@ function IndexCard({ solarIndex, value }: { solarIndex: SolarIndex; value: numbe
                 variant="monoSmall"
                 tone={isCurrent ? level.tone : 'muted'}
                 aria-label={isCurrent ? `${level.range}, includes the latest reading` : undefined}
-                style={styles.range}
               >
-                {level.range}
+                {level.range.padEnd(RANGE_LENGTH, '\u00A0')}
               </AppText>
               <AppText variant="small" tone={isCurrent ? 'primary' : 'secondary'} style={styles.meaning}>
                 {level.meaning}
@@ -82,6 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: BORDER_RADIUS,
   },
   currentLevel: { backgroundColor: colors.raised, borderColor: colors.controlBorder },
-  range: { minWidth: 46 },
   meaning: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

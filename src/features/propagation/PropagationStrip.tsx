@@ -1,6 +1,5 @@
 import { isStormReported, type PropagationSnapshot } from '@callsign-lookup/core';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../platform/useCurrentMinute';
 import { AppText } from '../../ui/AppText';
@@ -13,7 +12,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useAppNavigation } from '../routes';
 import { BandConditionGrid } from './BandConditionGrid';
-import { describeSnapshot, formatSnapshotTime } from './snapshotText';
+import { describeValue, formatSnapshotTime } from './snapshotText';
 import { SNAPSHOT_DOCUMENT } from './solarDocuments';
 import { SOLAR_INDICES } from './solarIndices';
 import { usePropagationRefresh } from './usePropagationRefresh';
@@ -24,12 +23,10 @@ function formatStatus(snapshot: PropagationSnapshot | undefined, hasFailed: bool
   return `${hasFailed ? "Couldn't refresh. " : ''}Updated ${formatSnapshotTime(snapshot, now)}`;
 }
 
-/** The equivalent of Home's pull gesture. Screen readers announce `status` after each press. */
+/** The equivalent of Home's pull gesture. Screen readers announce `status` after a press. */
 function RefreshButton({ status, isDownloading }: { status: string; isDownloading: boolean }) {
-  const { refresh, isRefreshing } = usePropagationRefresh();
-  const [hasStarted, setHasStarted] = useState(false);
-  if (isRefreshing && !hasStarted) setHasStarted(true);
-  useAnnouncement(hasStarted && !isRefreshing ? status : null);
+  const { refresh, hasFinished } = usePropagationRefresh();
+  useAnnouncement(hasFinished ? status : null);
   return (
     <Touchable
       aria-label="Refresh band data"
@@ -52,12 +49,10 @@ export function PropagationStrip() {
   const { value: snapshot, isDownloading, hasFailed } = useSolarDocument(SNAPSHOT_DOCUMENT);
   const status = formatStatus(snapshot, hasFailed, now);
   const isStorm = snapshot !== undefined && isStormReported(snapshot, now);
-  const description = [isStorm && 'Geomagnetic storm', status, snapshot && describeSnapshot(snapshot)];
 
   return (
     <View testID="propagation-strip" style={layout.panel}>
       <Touchable
-        aria-label={`Band conditions. ${description.filter(Boolean).join('. ')}`}
         accessibilityHint="Explains solar flux, A and K"
         style={styles.content}
         onPress={() => navigation.navigate('PropagationGuide')}
@@ -66,12 +61,16 @@ export function PropagationStrip() {
           <>
             <View style={[layout.wrappingRow, layout.spaceBetween, styles.header]}>
               <View style={[layout.wrappingRow, layout.shrink, styles.indices]}>
-                {SOLAR_INDICES.map(({ key, abbreviation }) => (
+                {SOLAR_INDICES.map(({ key, abbreviation, title }) => (
                   <View key={key} style={styles.index}>
-                    <AppText variant="monoSmall" tone="muted">
+                    <AppText variant="monoSmall" tone="muted" aria-label={title}>
                       {abbreviation}
                     </AppText>
-                    <AppText variant="callsign" tone={hasFailed ? 'muted' : 'primary'}>
+                    <AppText
+                      variant="callsign"
+                      tone={hasFailed ? 'muted' : 'primary'}
+                      aria-label={describeValue(snapshot[key])}
+                    >
                       {snapshot[key] ?? EMPTY_VALUE}
                     </AppText>
                   </View>
@@ -101,7 +100,7 @@ export function PropagationStrip() {
 }
 
 const styles = StyleSheet.create({
-  // The height of a loaded strip, so that the callsign field does not move when the first snapshot arrives.
+  // The height of a loaded strip, so that Home's content does not move when the first snapshot arrives.
   content: {
     minHeight: 99,
     justifyContent: 'center',

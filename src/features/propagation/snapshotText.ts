@@ -34,18 +34,12 @@ export function formatSnapshotTime({ updatedAt, fetchedAt }: PropagationSnapshot
   return toCalendarDate(time) === toCalendarDate(now) ? formatUtcTime(time) : formatUtcDateTime(time);
 }
 
-function describeValue(value: number | string | null): string {
+export function describeValue(value: number | string | null): string {
   return String(value ?? 'not reported');
 }
 
-/** Returns the strip's figures and table as sentences, for screen readers. */
-export function describeSnapshot(snapshot: PropagationSnapshot): string {
-  const { solarFlux, aIndex, kIndex } = snapshot;
-  return [
-    `Solar flux ${describeValue(solarFlux)}, A index ${describeValue(aIndex)}, K index ${describeValue(kIndex)}`,
-    ...groupConditionsByRange(snapshot).map(
-      ({ range, day, night }) =>
-        `${range.replace(/^(\d+)m-(\d+)m$/, '$1 to $2 metres')}: day ${describeValue(day)}, night ${describeValue(night)}`,
-    ),
-  ].join('. ');
+/** Returns one row of the band grid as a sentence, for screen readers. */
+export function describeConditions({ range, day, night }: RangeConditions): string {
+  const spokenRange = range.replace(/^(\d+)m-(\d+)m$/, '$1 to $2 metres');
+  return `${spokenRange}: day ${describeValue(day)}, night ${describeValue(night)}.`;
 }

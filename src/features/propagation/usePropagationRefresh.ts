@@ -46,12 +46,12 @@ export function usePropagationAutoRefresh(): void {
 }
 
 /** A refresh that the user requests. `isRefreshing` is false during an automatic one. */
-export function usePropagationRefresh(): { refresh: () => void; isRefreshing: boolean } {
+export function usePropagationRefresh() {
   const snapshotDownloader = useDownloader(SNAPSHOT_DOCUMENT);
   const forecastDownloader = useDownloader(FORECAST_DOCUMENT);
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: () =>
       Promise.all([snapshotDownloader.downloadDocument(), forecastDownloader.downloadDocumentIfStale()]),
   });
-  return { refresh: () => mutate(), isRefreshing: isPending };
+  return { refresh: () => mutate(), isRefreshing: isPending, hasFinished: isSuccess };
 }
