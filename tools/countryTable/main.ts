@@ -35,10 +35,12 @@ async function writeEntityMetadata(): Promise<void> {
       const flag = FLAG_OVERRIDES[entityPrefix] ?? DXCC_BY_CODE[dxccCode]?.flag ?? '';
       return ` ${dxccCode}: ${JSON.stringify([flag, getEntityRadiusKm(entityPrefix)])},\n`;
     });
+  const twoLetterPrefixes = Object.keys(BIGCTY.entities).filter((prefix) => /^[A-Z]{2}$/.test(prefix));
   writeModule(
     'entityMetadata.ts',
     'Flags from @ham2k/lib-dxcc-data (MIT license).',
-    `export const ENTITY_METADATA: Record<number, [flag: string, radiusKm: number]> = {\n${lines.join('')}};`,
+    `export const ENTITY_METADATA: Record<number, [flag: string, radiusKm: number]> = {\n${lines.join('')}};\n\n` +
+      `export const TWO_LETTER_PRIMARY_PREFIXES = ${JSON.stringify(twoLetterPrefixes)};`,
   );
 }
 

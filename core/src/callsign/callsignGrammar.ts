@@ -6,7 +6,7 @@ export const BASE_CALLSIGN = /^(?:[1-9]?[A-Z]{1,2}\d+[A-Z][A-Z0-9]*|[1-9][A-Z]{3
 
 /** A country prefix with an optional call area and subarea: F, DL, 9A5, KH6, T32, UA9X. */
 export const LOCATION_PREFIX =
-  /^(?:[A-Z]|(?:[A-Z]{2}|[A-Z]\d|[1-9][A-Z]{1,2})(?:\d[A-Z]{0,2})?|[A-Z]\d[A-Z]{1,2})$/;
+  /^(?:[A-Z](?:\d[A-Z])?|(?:[A-Z][A-Z0-9]|[1-9][A-Z]{1,2})(?:\d[A-Z]?)?|R1FJ|RI1AN)$/;
 
 /** Location prefixes that end in a letter after the digit, and so also have the form of a base callsign. */
 export const CALLSIGN_SHAPED_PREFIX =
@@ -17,3 +17,11 @@ export const US_CALLSIGN = /^(?:[KNW][A-Z]?|A[A-L])\d[A-Z]{1,3}$/;
 
 /** The US Navy, not the FCC, issues KG4 callsigns with a two-letter suffix. */
 export const GUANTANAMO_BAY_CALLSIGN = /^KG4[A-Z]{2}$/;
+
+const US_PREFIX = /^(?:[KNW]|A[A-L])/;
+
+export const US_MAINLAND_PREFIX = 'W';
+
+export function hasUsPrefix(text: string): boolean {
+  return US_PREFIX.test(text);
+}

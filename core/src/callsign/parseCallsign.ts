@@ -3,18 +3,17 @@ import {
   BASE_CALLSIGN,
   CALLSIGN_SHAPED_PREFIX,
   GUANTANAMO_BAY_CALLSIGN,
-  LOCATION_PREFIX,
+  hasUsPrefix,
 } from './callsignGrammar';
+import { findSuffixLocation, findSuffixOperation, isOnLand, type StationOperation } from './callsignSuffixes';
 import { normalizeCallsignText } from './normalizeCallsignText';
-
-export type StationOperation = 'home' | 'portable' | 'mobile' | 'maritimeMobile' | 'aeronauticalMobile';
 
 export interface ParsedCallsign {
   /** The whole normalized callsign, without a packet SSID. */
   callsign: string;
   /** The licensed callsign: HB9HJQ in LA/HB9HJQ/P. */
   baseCallsign: string;
-  /** The part, before or after the base callsign, that has the form of a country prefix. */
+  /** The prefix of the place of operation, from a part before or after the base callsign. */
   locationPrefix: string | null;
   /** The digit of a suffix such as /7. */
   callArea: string | null;
@@ -25,32 +24,30 @@ export interface ParsedCallsign {
 
 export const MAX_CALLSIGN_LENGTH = 20;
 
-const PARTS_WITH_SSID = /^([A-Z0-9]+(?:\/[A-Z0-9]+)*)(?:-\d{1,2})?$/;
-const US_PREFIX = /^(?:[KNW]|A[A-L])/;
+const MIN_CALLSIGN_LENGTH = 3;
+const CALLSIGN_PARTS = /^[A-Z0-9]+(?:\/[A-Z0-9]+)*$/;
+/** A slash typed by mistake, or a packet SSID. */
+const IGNORED_ENDING = /(?:\/|-\d{1,2})$/;
 
-const OPERATION_BY_SUFFIX = new Map<string, StationOperation>([
-  ['P', 'portable'],
-  ['A', 'portable'], // Alternative address.
-  ['LH', 'portable'], // Lighthouse; so are LT and LGT.
-  ['LT', 'portable'],
-  ['LGT', 'portable'],
-  ['LS', 'portable'], // Lightship.
-  ['FF', 'portable'], // Flora and Fauna reserve.
-  ['FD', 'portable'], // Field Day.
-  ['POTA', 'portable'],
-  ['SOTA', 'portable'],
-  ['M', 'mobile'],
-  ['R', 'mobile'], // Rover.
-  ['PM', 'mobile'], // Pedestrian mobile.
-  ['MM', 'maritimeMobile'],
-  ['AM', 'aeronauticalMobile'],
-]);
+function hasValidParts(text: string): boolean {
+  return text.length <= MAX_CALLSIGN_LENGTH && CALLSIGN_PARTS.test(text);
+}
 
-/** Suffixes that resemble a country prefix: the FCC's upgrade indicators (47 CFR 97.119), and YL. */
-const STATUS_SUFFIXES = new Set(['KT', 'AG', 'AA', 'AE', 'YL']);
+/** Equals `callsign.split('/')`, which V8 runs outside compiled code at several times the cost. */
+function splitParts(callsign: string): string[] {
+  const parts: string[] = [];
+  let start = 0;
+  for (let index = 0; index <= callsign.length; index++) {
+    if (index < callsign.length && callsign[index] !== '/') continue;
+    parts.push(callsign.slice(start, index));
+    start = index + 1;
+  }
+  return parts;
+}
 
 /** Returns how likely `part` is the base callsign, or 0 when it cannot be. */
 function scoreBaseCallsign(part: string): number {
+  if (part.length < MIN_CALLSIGN_LENGTH) return 0;
   if (BASE_CALLSIGN.test(part)) return CALLSIGN_SHAPED_PREFIX.test(part) ? 2 : part.length;
   // A few historical callsigns follow no grammar and are known only from the country file.
   return BUNDLED_COUNTRY_TABLE.findCallsign(part) ? 1 : 0;
@@ -58,30 +55,31 @@ function scoreBaseCallsign(part: string): number {
 
 /** Returns -1 when no part is a callsign. A tie goes to the later part, because a prefix normally comes first. */
 function findBaseIndex(parts: readonly string[]): number {
-  const scores = parts.map(scoreBaseCallsign);
-  const bestScore = Math.max(...scores);
-  return bestScore === 0 ? -1 : scores.lastIndexOf(bestScore);
+  let baseIndex = -1;
+  let bestScore = 1;
+  for (let index = 0; index < parts.length; index++) {
+    const score = scoreBaseCallsign(parts[index]!);
+    if (score < bestScore) continue;
+    baseIndex = index;
+    bestScore = score;
+  }
+  return baseIndex;
 }
 
 function parseCompoundCallsign(callsign: string): ParsedCallsign | null {
-  const parts = callsign.split('/');
+  const parts = splitParts(callsign);
   const baseIndex = findBaseIndex(parts);
-  const baseCallsign = parts[baseIndex];
-  if (baseCallsign === undefined) return null;
+  if (baseIndex === -1) return null;
+  const baseCallsign = parts[baseIndex]!;
 
-  let locationPrefix = parts.slice(0, baseIndex).find((part) => LOCATION_PREFIX.test(part)) ?? null;
+  let locationPrefix = baseIndex > 0 ? parts[0]! : null;
   let callArea: string | null = null;
   let operation: StationOperation = 'home';
-  for (const suffix of parts.slice(baseIndex + 1)) {
-    const suffixOperation = OPERATION_BY_SUFFIX.get(suffix);
-    if (suffixOperation) {
-      if (isOnLand(operation)) operation = suffixOperation;
-    } else if (suffix.length === 1) {
-      // A single letter is a province or a station type (LU1AA/F, OK0EU/B), never a country.
-      if (suffix <= '9') callArea = suffix;
-    } else if (LOCATION_PREFIX.test(suffix) && !STATUS_SUFFIXES.has(suffix)) {
-      locationPrefix ??= suffix;
-    }
+  for (let index = baseIndex + 1; index < parts.length; index++) {
+    const suffix = parts[index]!;
+    if (suffix.length === 1 && suffix <= '9') callArea = suffix;
+    if (isOnLand(operation)) operation = findSuffixOperation(suffix) ?? operation;
+    locationPrefix ??= findSuffixLocation(suffix, baseCallsign);
   }
   if (operation === 'home' && (locationPrefix !== null || callArea !== null)) operation = 'portable';
   return {
@@ -106,19 +104,9 @@ export function parseCallsign(text: string): ParsedCallsign | null {
       isAwayFromHome: false,
     };
   }
-  const normalizedText = normalizeCallsignText(text);
-  if (normalizedText.length > MAX_CALLSIGN_LENGTH) return null;
-  const callsign = PARTS_WITH_SSID.exec(normalizedText)?.[1];
-  return callsign === undefined ? null : parseCompoundCallsign(callsign);
-}
-
-/** A station on a ship or an aircraft is in no DXCC entity. */
-export function isOnLand(operation: StationOperation): boolean {
-  return operation !== 'maritimeMobile' && operation !== 'aeronauticalMobile';
-}
-
-export function hasUsPrefix(baseCallsign: string): boolean {
-  return US_PREFIX.test(baseCallsign);
+  if (hasValidParts(text)) return parseCompoundCallsign(text);
+  const callsign = normalizeCallsignText(text).replace(IGNORED_ENDING, '');
+  return hasValidParts(callsign) ? parseCompoundCallsign(callsign) : null;
 }
 
 /** Whether the FCC is the issuer of the base callsign: true for F/W1AW, false for W1/G4ABC. */

@@ -7,6 +7,9 @@ const LETTER_WORDS =
 /** Indexed by the character's value in base 36. */
 const PHONETIC_WORDS = `${DIGIT_WORDS} ${LETTER_WORDS}`.split(' ');
 
+/** Screen readers skip punctuation by default. */
+const SYMBOL_NAMES: Readonly<Record<string, string>> = { '/': 'stroke', '?': 'question mark', '*': 'star' };
+
 function getPhoneticWord(character: string): string {
   return character === '/' ? 'Stroke' : (PHONETIC_WORDS[parseInt(character, 36)] ?? character);
 }
@@ -18,7 +21,8 @@ export function formatPhonetics(callsign: string): string {
 
 /** Formats "W1AW/P" as "W 1 A W stroke P", so that a screen reader does not pronounce it as a word. */
 export function spellCallsign(callsign: string): string {
-  return Array.from(normalizeCallsignText(callsign), (character) =>
-    character === '/' ? 'stroke' : character,
+  return Array.from(
+    normalizeCallsignText(callsign),
+    (character) => SYMBOL_NAMES[character] ?? character,
   ).join(' ');
 }

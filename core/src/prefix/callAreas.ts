@@ -107,34 +107,45 @@ const CALL_AREA_ROWS: Readonly<Record<number, readonly CallAreaRow[]>> = {
   ],
 };
 
-const areaCache = new Map<number, Map<string, CallArea>>();
+const MAX_DIGIT_CODE = '9'.charCodeAt(0);
 
-function getAreasByKey(dxcc: number): Map<string, CallArea> | undefined {
-  const rows = CALL_AREA_ROWS[dxcc];
-  if (rows && !areaCache.has(dxcc)) {
-    const entries = rows.flatMap(([keys, name, lat, lon, radiusKm]) =>
-      keys.split(' ').map((key) => [key, { name, position: { lat, lon }, radiusKm }] as const),
-    );
-    areaCache.set(dxcc, new Map(entries));
+const areaCache = new Map<number, Map<number, CallArea>>();
+
+/** Packs up to three characters of `text` into an integer, so that a lookup allocates and hashes no substring. */
+function encodeKey(text: string, start: number, end: number): number {
+  let key = 0;
+  for (let index = start; index < end && index < text.length; index++)
+    key = (key << 7) | text.charCodeAt(index);
+  return key;
+}
+
+function getAreasByKey(dxcc: number): Map<number, CallArea> {
+  let areasByKey = areaCache.get(dxcc);
+  if (!areasByKey) {
+    const entries = CALL_AREA_ROWS[dxcc]?.flatMap(([keys, name, lat, lon, radiusKm]) => {
+      const area = { name, position: { lat, lon }, radiusKm };
+      return keys.split(' ').map((key) => [encodeKey(key, 0, key.length), area] as const);
+    });
+    areaCache.set(dxcc, (areasByKey = new Map(entries)));
   }
-  return rows && areaCache.get(dxcc);
+  return areasByKey;
 }
 
 function isDigitAt(text: string, index: number): boolean {
-  return index < text.length && text.charAt(index) <= '9';
+  return index < text.length && text.charCodeAt(index) <= MAX_DIGIT_CODE;
 }
 
 /** Returns the call area that `text`, a callsign or a prefix, names within the entity `dxcc`. */
 export function findCallArea(dxcc: number, text: string): CallArea | null {
   const areasByKey = getAreasByKey(dxcc);
-  if (!areasByKey) return null;
+  if (areasByKey.size === 0) return null;
   const digitIndex = isDigitAt(text, 1) ? 1 : 2;
   // Several digits are an anniversary (VK100WIA), and VY9 is Canada's government prefix.
   if (!isDigitAt(text, digitIndex) || isDigitAt(text, digitIndex + 1) || text.startsWith('VY9')) return null;
   return (
-    areasByKey.get(text.slice(0, digitIndex + 1)) ??
-    areasByKey.get(text.slice(digitIndex, digitIndex + 2)) ??
-    areasByKey.get(text.charAt(digitIndex)) ??
+    areasByKey.get(encodeKey(text, 0, digitIndex + 1)) ??
+    areasByKey.get(encodeKey(text, digitIndex, digitIndex + 2)) ??
+    areasByKey.get(text.charCodeAt(digitIndex)) ??
     null
   );
 }

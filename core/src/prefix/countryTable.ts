@@ -36,10 +36,16 @@ export interface CountryTable {
   findEntity: (dxcc: number) => CountryRegion | null;
 }
 
+/** A trie node. `children` is indexed by character code. */
+interface PrefixNode {
+  region: CountryRegion | null;
+  children: Map<number, PrefixNode> | null;
+}
+
 interface Bucket {
   regionByCallsign: Map<string, CountryRegion>;
-  regionByPrefix: Map<string, CountryRegion>;
-  maxPrefixLength: number;
+  /** The node of the bucket's own key. */
+  prefixRoot: PrefixNode;
 }
 
 /** For an entity that was created after this build. */
@@ -61,6 +67,17 @@ function decodeRegion(encodedRegion: string): CountryRegion {
   };
 }
 
+function insertPrefix(root: PrefixNode, remainder: string, region: CountryRegion): void {
+  let node = root;
+  for (let index = 0; index < remainder.length; index++) {
+    const code = remainder.charCodeAt(index);
+    const child = node.children?.get(code) ?? { region: null, children: null };
+    (node.children ??= new Map()).set(code, child);
+    node = child;
+  }
+  node.region = region;
+}
+
 /** Takes constant time: each bucket is decoded by the first lookup that reads it. */
 export function createCountryTable(data: CountryTableData): CountryTable {
   const regionCache = new Map<number, CountryRegion>();
@@ -73,14 +90,14 @@ export function createCountryTable(data: CountryTableData): CountryTable {
   }
 
   function decodeBucket(key: string, encodedEntries: string): Bucket {
-    const bucket: Bucket = { regionByCallsign: new Map(), regionByPrefix: new Map(), maxPrefixLength: 0 };
+    const bucket: Bucket = { regionByCallsign: new Map(), prefixRoot: { region: null, children: null } };
     for (const entry of encodedEntries.split(' ')) {
       const isExact = entry.includes('=');
       const separatorIndex = entry.indexOf(isExact ? '=' : ':');
-      const text = key + entry.slice(0, separatorIndex);
+      const remainder = entry.slice(0, separatorIndex);
       const region = getRegion(parseInt(entry.slice(separatorIndex + 1), REGION_INDEX_RADIX));
-      (isExact ? bucket.regionByCallsign : bucket.regionByPrefix).set(text, region);
-      if (!isExact) bucket.maxPrefixLength = Math.max(bucket.maxPrefixLength, text.length);
+      if (isExact) bucket.regionByCallsign.set(key + remainder, region);
+      else insertPrefix(bucket.prefixRoot, remainder, region);
     }
     return bucket;
   }
@@ -97,22 +114,24 @@ export function createCountryTable(data: CountryTableData): CountryTable {
   }
 
   function findPrefix(text: string): CountryRegion | null {
-    const bucket = getBucket(text);
-    if (bucket) {
-      for (let length = Math.min(text.length, bucket.maxPrefixLength); length > 0; length--) {
-        const region = bucket.regionByPrefix.get(text.slice(0, length));
-        if (region) return region;
-      }
+    let region: CountryRegion | null = null;
+    let node = getBucket(text)?.prefixRoot;
+    for (let index = BUCKET_KEY_LENGTH; node; index++) {
+      region = node.region ?? region;
+      node = index < text.length ? node.children?.get(text.charCodeAt(index)) : undefined;
     }
     // A one-letter prefix has a bucket of its own.
-    return text.length > 1 ? findPrefix(text.charAt(0)) : null;
+    return region ?? (text.length > 1 ? findPrefix(text.charAt(0)) : null);
   }
 
   return {
     releaseDate: data.releaseDate,
     findCallsign: (callsign) => getBucket(callsign)?.regionByCallsign.get(callsign) ?? null,
     findPrefix,
-    hasPrefixSeries: (text) => (getBucket(text)?.maxPrefixLength ?? 0) > 0,
+    hasPrefixSeries(text) {
+      const root = getBucket(text)?.prefixRoot;
+      return Boolean(root?.region ?? root?.children);
+    },
     findEntity(dxcc) {
       const index = data.regions.findIndex((region) => region.startsWith(`${dxcc},`));
       return index === -1 ? null : getRegion(index);

@@ -1,5 +1,5 @@
 export { BUNDLED_COUNTRY_TABLE, createCountryTable, type CountryTable } from './countryTable';
 export { CONTINENT_NAMES, countryTableDataSchema, type CountryTableData } from './CountryTableData';
-export { parseCountryFile } from './parseCountryFile';
+export { parseCountryFile, parseCountryFileIncrementally } from './parseCountryFile';
 export type { PrefixInfo } from './PrefixInfo';
 export { resolvePartialCallsign, resolvePrefix } from './resolvePrefix';

@@ -13,14 +13,19 @@ const VERSION_ENTRY = /^VER(?:SION|\d{8})$/;
 /** The file names this entity after its Asian part, which would misplace a station in Istanbul. */
 const DXCC_NAME_OVERRIDES: Readonly<Record<number, string>> = { 390: 'Turkey' };
 
-function parseRows(text: string): CountryRow[] {
-  return text.split(/\r\n?|\n/).flatMap((line, index) => {
+type Steps<Result> = Generator<undefined, Result>;
+
+function* parseRows(text: string): Steps<CountryRow[]> {
+  const rows: CountryRow[] = [];
+  for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
     try {
-      return line.trim() === '' ? [] : parseCountryRow(line);
+      if (line.trim() !== '') rows.push(parseCountryRow(line));
     } catch (error) {
       throw new Error(`Country file, line ${index + 1}: ${(error as Error).message}`, { cause: error });
     }
-  });
+    yield;
+  }
+  return rows;
 }
 
 function parseReleaseDate(text: string): string {
@@ -47,7 +52,7 @@ function indexEntityNames(entityRows: readonly CountryRow[]): Map<number, string
   return nameByDxcc;
 }
 
-function encodeRows(rows: readonly CountryRow[]): Pick<CountryTableData, 'regions' | 'buckets'> {
+function* encodeRows(rows: readonly CountryRow[]): Steps<Omit<CountryTableData, 'releaseDate'>> {
   const entityRows = rows.filter((row) => !row.isWaeOnly);
   const nameByDxcc = indexEntityNames(entityRows);
   const regions: string[] = [];
@@ -73,6 +78,7 @@ function encodeRows(rows: readonly CountryRow[]): Pick<CountryTableData, 'region
         text.slice(BUCKET_KEY_LENGTH) + (isExact ? '=' : ':') + registerRegion(cqZone, ituZone),
       );
     }
+    yield;
   }
   const buckets = Object.fromEntries(
     Object.entries(entriesByKey).map(([key, entries]) => [key, entries.join(' ')]),
@@ -80,11 +86,19 @@ function encodeRows(rows: readonly CountryRow[]): Pick<CountryTableData, 'region
   return { regions, buckets };
 }
 
-/** Parses AD1C's cty.csv. Throws, with the line and the cause, unless the whole file is valid and complete. */
-export function parseCountryFile(text: string): CountryTableData {
+/** `parseCountryFile` as a generator that pauses after each row, for a caller that shares its thread with a UI. */
+export function* parseCountryFileIncrementally(text: string): Steps<CountryTableData> {
   if (text.length > MAX_FILE_LENGTH) {
     throw new Error(`Country file has ${text.length} characters, more than the limit of ${MAX_FILE_LENGTH}`);
   }
-  const { regions, buckets } = encodeRows(parseRows(text));
+  const { regions, buckets } = yield* encodeRows(yield* parseRows(text));
   return { releaseDate: parseReleaseDate(text), regions, buckets };
+}
+
+/** Parses AD1C's cty.csv. Throws, with the line and the cause, unless the whole file is valid and complete. */
+export function parseCountryFile(text: string): CountryTableData {
+  const steps = parseCountryFileIncrementally(text);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

@@ -1,13 +1,18 @@
-import { GUANTANAMO_BAY_CALLSIGN, LOCATION_PREFIX } from '../callsign/callsignGrammar';
+import {
+  GUANTANAMO_BAY_CALLSIGN,
+  hasUsPrefix,
+  LOCATION_PREFIX,
+  US_MAINLAND_PREFIX,
+} from '../callsign/callsignGrammar';
+import { isOnLand } from '../callsign/callsignSuffixes';
 import { normalizeCallsignText } from '../callsign/normalizeCallsignText';
-import { hasUsPrefix, isOnLand, parseCallsign, type ParsedCallsign } from '../callsign/parseCallsign';
+import { parseCallsign, type ParsedCallsign } from '../callsign/parseCallsign';
 import { DXCC, findCallArea } from './callAreas';
 import { BUNDLED_COUNTRY_TABLE, type CountryTable } from './countryTable';
 import { createPrefixInfo, type PrefixInfo } from './PrefixInfo';
 
 /** The characters before the call-area digit: R in R20AB, DL in DL1AB, S5 in S51A. */
 const COUNTRY_PREFIX = /^(?:[BFGIKMNRUW](?=\d)|3DA|..)/;
-const US_MAINLAND_PREFIX = 'W';
 /** Any US station can reserve any 1×1 callsign, so its digit is not a location. */
 const US_SPECIAL_EVENT_LENGTH = 3;
 
@@ -48,9 +53,9 @@ function resolveCompound(parsed: ParsedCallsign, table: CountryTable): PrefixInf
   const { callsign, baseCallsign, locationPrefix, callArea } = parsed;
   if (locationPrefix !== null) {
     const info = resolveText(locationPrefix, table);
-    const isSuffix = callsign.startsWith(`${baseCallsign}/`);
     // A suffix that starts no country's prefix is an event marker. An incomplete prefix (VP2) has no answer.
-    if (info || !isSuffix || table.hasPrefixSeries(locationPrefix)) return info;
+    if (info || !callsign.startsWith(`${baseCallsign}/`) || table.hasPrefixSeries(locationPrefix))
+      return info;
   }
   const areaInfo =
     callArea === null ? null : resolveText(getCallAreaPrefix(baseCallsign, callArea, table), table);
@@ -76,7 +81,7 @@ export function resolvePartialCallsign(
   text: string,
   table: CountryTable = BUNDLED_COUNTRY_TABLE,
 ): PrefixInfo | null {
-  const normalizedText = normalizeCallsignText(text).replace(/\/$/, '');
+  const normalizedText = normalizeCallsignText(text);
   const isUsCallsignStart = normalizedText.length === US_SPECIAL_EVENT_LENGTH && hasUsPrefix(normalizedText);
   const parsed = isUsCallsignStart ? null : parseCallsign(normalizedText);
   if (parsed) return resolvePrefix(parsed, table);

@@ -21,11 +21,10 @@ const HomeContent = memo(function HomeContent({
   const { refresh, isRefreshing } = usePropagationRefresh();
   return (
     <ScrollContent
-      testID="home-content"
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={() => void refresh()}
+          onRefresh={refresh}
           tintColor={colors.textSecondary}
           colors={[colors.text]}
           progressBackgroundColor={colors.raised}

@@ -1,14 +1,27 @@
-import { listInputCorrections, spellCallsign } from '@callsign-lookup/core';
-import { Button } from '../../ui/Button';
+import { listInputCorrections } from '@callsign-lookup/core';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { CallsignText } from '../../ui/CallsignText';
+import { fieldStyles } from '../../ui/fieldStyles';
+import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 
 /** Offers the callsigns that rejected `text` may stand for, such as W1AW for WIAW. */
 export function InputCorrections({ text, onSelect }: { text: string; onSelect: (callsign: string) => void }) {
   return listInputCorrections(text).map((callsign) => (
-    <Button
+    <Touchable
       key={callsign}
-      label={`Did you mean ${callsign}?`}
-      aria-label={`Did you mean ${spellCallsign(callsign)}?`}
+      style={[fieldStyles.frame, styles.correction]}
       onPress={() => onSelect(callsign)}
-    />
+    >
+      <AppText>Did you mean </AppText>
+      <CallsignText callsign={callsign} style={styles.callsign} />
+      <AppText>?</AppText>
+    </Touchable>
   ));
 }
+
+const styles = StyleSheet.create({
+  correction: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center', padding: spacing.sm },
+  callsign: { maxWidth: '100%' },
+});

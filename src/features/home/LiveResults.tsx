@@ -13,7 +13,7 @@ import { PatternMatches } from './PatternMatches';
 import { Suggestions } from './Suggestions';
 
 /** Two to six characters that can start a US callsign. Other text has no suggestions, so it sends no request. */
-const SUGGESTION_PREFIX = /^[AKNW][A-Z0-9]{1,5}$/;
+const SUGGESTION_PREFIX = /^[AKNW](?:[A-Z]|[A-Z]?\d[A-Z]{0,3})$/;
 
 interface LiveResultsProps {
   text: string;

@@ -4,11 +4,15 @@ import { useRef, type ComponentRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { CallsignField } from '../../ui/CallsignField';
 import { IconButton } from '../../ui/IconButton';
-import { BORDER_RADIUS, BORDER_WIDTH } from '../../ui/tokens';
+import { BORDER_RADIUS, spacing } from '../../ui/tokens';
 import { useToneColor } from '../../ui/tone';
 
-/** A longer text changes to a smaller font, so that a compound callsign stays in view on a narrow phone. */
-const MAX_LARGE_TEXT_LENGTH = 11;
+/** A longer text gets a smaller font, so that a compound callsign stays in view on a narrow phone. */
+function selectTextVariant(textLength: number) {
+  if (textLength <= 7) return 'display';
+  if (textLength <= 12) return 'figure';
+  return textLength <= 16 ? 'callsign' : 'mono';
+}
 
 interface LookupFieldProps {
   text: string;
@@ -33,7 +37,7 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
       label="Callsign"
       isLabelHidden
       placeholder="Callsign"
-      variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'callsign' : 'figure'}
+      variant={text === '' ? 'figure' : selectTextVariant(text.length)}
       style={[styles.input, { color: accentColor }]}
       value={text}
       error={error}
@@ -60,6 +64,6 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 56, paddingRight: 0 },
-  submitButton: { marginRight: 6, borderRadius: BORDER_RADIUS - 2 * BORDER_WIDTH },
+  input: { minHeight: 60, paddingRight: 0, paddingVertical: 0 },
+  submitButton: { marginRight: spacing.sm, borderRadius: BORDER_RADIUS },
 });

@@ -9,7 +9,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDeviceStore, useSetting } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { spacing } from '../../ui/tokens';
+import { BORDER_RADIUS, colors, spacing } from '../../ui/tokens';
 import { AccentProvider } from '../../ui/tone';
 import { useAppNavigation } from '../routes';
 import { InputCorrections } from './InputCorrections';
@@ -23,8 +23,8 @@ const VFO_OPTIONS = [
 ] as const;
 
 const HINTS: Record<LookupMode, string> = {
-  US: 'Missed part of a call? Type ? for one character or * for several, as in K1?BC.',
-  DX: 'Any call in the world, portable ones too. The country and zones show without a signal.',
+  US: 'Missed part of a call? Use ? for one character, * for several: K1?BC',
+  DX: 'Any call in the world. Its country and zones show even offline.',
 };
 
 /** Holds the typed text, so that a keystroke renders nothing else on Home. */
@@ -76,17 +76,21 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
     <AccentProvider mode={mode}>
       <View style={styles.panel}>
         <SegmentedControl label="Lookup mode" options={VFO_OPTIONS} value={mode} onChange={selectMode} />
-        <LookupField
-          text={text}
-          error={error}
-          onChangeText={changeText}
-          onSubmit={submitText}
-          onFocusChange={onFocusChange}
-        />
-        {error !== null && <InputCorrections text={text} onSelect={lookUpCallsign} />}
-        <View style={styles.readout}>
-          {text === '' ? hint : <PrefixReadout text={text} fallback={hint} />}
+        <View style={error === null && styles.display}>
+          <LookupField
+            text={text}
+            error={error}
+            onChangeText={changeText}
+            onSubmit={submitText}
+            onFocusChange={onFocusChange}
+          />
+          {error === null && !isCallsignPattern(text) && (
+            <View style={styles.readout}>
+              {text === '' ? hint : <PrefixReadout text={text} fallback={hint} />}
+            </View>
+          )}
         </View>
+        {error !== null && <InputCorrections text={text} onSelect={lookUpCallsign} />}
         <LiveResults text={deferredText} mode={mode} onModeChange={selectMode} onLookUp={lookUpCallsign} />
       </View>
     </AccentProvider>
@@ -95,6 +99,7 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
-  // The height of a prefix answer, so that nothing below moves when one replaces the hint.
-  readout: { minHeight: 56, justifyContent: 'center' },
+  display: { backgroundColor: colors.raised, borderRadius: BORDER_RADIUS },
+  // The minimum is the height of a prefix answer, so that nothing below moves when one replaces the hint.
+  readout: { minHeight: 68, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: 6 },
 });

@@ -7,27 +7,31 @@ import { useCountryTable } from '../prefix/useCountryTable';
 import { describeTypedCallsign } from './describeTypedCallsign';
 import { useDebouncedValue } from './useDebouncedValue';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The entity, continent and zones of the text being typed, or `fallback` while its prefix says nothing. */
 export function PrefixReadout({ text, fallback }: { text: string; fallback: ReactNode }) {
   const description = describeTypedCallsign(text, useCountryTable());
   const accessibleLabel =
     description &&
-    `Estimate from the prefix: ${[description.title, description.areaName, ...description.details].filter(Boolean).join(', ')}`;
+    [description.title, ...description.details, description.caption].filter(Boolean).join(', ');
   useAnnouncement(useDebouncedValue(accessibleLabel));
   if (!description || !accessibleLabel) return fallback;
 
-  const { flag, title, areaName, details } = description;
+  const { flag, title, details, caption } = description;
   return (
     <View accessible role="img" aria-label={accessibleLabel} testID="prefix-readout" style={layout.row}>
-      {flag !== '' && <AppText variant="figure">{flag}</AppText>}
+      {Boolean(flag) && <AppText variant="figure">{flag}</AppText>}
       <View style={layout.fill}>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="monoSmall" tone="accent">
-          {details.join(' · ')}
+          {details.map((detail) => detail.replace(/ (?=\d)/, NO_BREAK_SPACE)).join(' · ')}
         </AppText>
-        <AppText variant="caption" tone="muted">
-          {areaName === null ? 'Estimate from the prefix' : `Estimate: ${areaName}`}
-        </AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" tone="muted">
+            {caption}
+          </AppText>
+        )}
       </View>
     </View>
   );

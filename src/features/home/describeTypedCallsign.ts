@@ -11,6 +11,8 @@ interface PrefixDescription {
   title: string;
   areaName: string | null;
   details: string[];
+  /** Marks the answer as an estimate. */
+  caption?: string;
 }
 
 /** Returns what the prefix of `text` says, or `null` while it says nothing. */
@@ -20,7 +22,8 @@ export function describeTypedCallsign(text: string, table: CountryTable): Prefix
     const { flag, dxccName, areaName, continent, cqZone, ituZone } = info;
     // Until a digit follows the prefix, the zones are only the entity's defaults: W alone would read CQ 5.
     const zones = /.\d/.test(text) ? [`CQ ${cqZone}`, `ITU ${ituZone}`] : [];
-    return { flag, title: dxccName, areaName, details: [CONTINENT_NAMES[continent], ...zones] };
+    const caption = areaName === null ? 'Estimate from the prefix' : `Estimate: ${areaName}`;
+    return { flag, title: dxccName, areaName, details: [CONTINENT_NAMES[continent], ...zones], caption };
   }
   const operation = parseCallsign(text)?.operation;
   if (operation === undefined) return null;

@@ -1,4 +1,4 @@
-import { DAY_MS, parseCountryFile, toCalendarDate } from '@callsign-lookup/core';
+import { DAY_MS, parseCountryFileIncrementally, toCalendarDate } from '@callsign-lookup/core';
 import { z } from 'zod';
 import { fetchCountryFile } from '../../api/server/countryFile';
 import type { Clock } from '../../platform/Platform';
@@ -6,6 +6,7 @@ import type { Documents, StoredDocument } from '../../store/documents';
 import { COUNTRY_TABLE_DOCUMENT, selectNewestTable } from './countryTableDocument';
 
 const CHECK_INTERVAL_MS = DAY_MS;
+const TIME_SLICE_MS = 8;
 const CHECK_TIME_DOCUMENT: StoredDocument<number> = { name: 'countryTableCheckedAt', schema: z.number() };
 
 interface RefreshOptions {
@@ -13,6 +14,18 @@ interface RefreshOptions {
   documents: Documents;
   clock: Clock;
   signal: AbortSignal;
+}
+
+/** Runs `steps` to completion, and lets the event loop handle input between time slices. */
+async function runInTimeSlices<Result>(steps: Generator<undefined, Result>): Promise<Result> {
+  let sliceStartTime = performance.now();
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    sliceStartTime = performance.now();
+  }
 }
 
 /** Stores the server's country file if it is valid and newer. A rejection leaves the current table in use. */
@@ -31,7 +44,7 @@ export async function refreshCountryTable({
   documents.set(CHECK_TIME_DOCUMENT, now);
   if (countryFile === null) return;
 
-  const data = parseCountryFile(countryFile);
+  const data = await runInTimeSlices(parseCountryFileIncrementally(countryFile));
   // A release dated in the future would block every genuine one until that date.
   if (data.releaseDate > releaseDate && data.releaseDate <= toCalendarDate(now + DAY_MS)) {
     documents.set(COUNTRY_TABLE_DOCUMENT, data);

@@ -1,5 +1,5 @@
-import { SEARCH_PAGE_SIZE, type LicenseSummary, type SearchQuery } from '@callsign-lookup/core';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { SEARCH_PAGE_SIZE, type LicenseSummary } from '@callsign-lookup/core';
+import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { useScrollProps } from '../../ui/ScrollContent';
@@ -17,8 +17,7 @@ import { useOpenLicense } from './useOpenLicense';
 const MIN_VISIBLE_RESULTS_HEIGHT = 280;
 
 export function AdvancedSearchPanel() {
-  const [query, setQuery] = useState<SearchQuery | null>(null);
-  const search = useLicenseSearch(query);
+  const { query, submitQuery, search } = useLicenseSearch();
   const { data, isLoading } = search;
   const openLicense = useOpenLicense();
   const listRef = useRef<FlatList<LicenseSummary>>(null);
@@ -56,7 +55,7 @@ export function AdvancedSearchPanel() {
             style={styles.form}
             onLayout={(event) => (heights.current.form = event.nativeEvent.layout.height)}
           >
-            <SearchForm onSearch={setQuery} />
+            <SearchForm onSearch={submitQuery} />
           </View>
           {summary !== null && <SectionHeading title={summary} />}
         </>

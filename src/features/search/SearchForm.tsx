@@ -1,7 +1,7 @@
 import { OPERATOR_CLASSES, searchQuerySchema, US_STATES, type SearchQuery } from '@callsign-lookup/core';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -20,9 +20,6 @@ const CLASS_OPTIONS = [
   { value: '', label: 'Any class' },
   ...OPERATOR_CLASSES.map((operClass) => ({ value: operClass, label: operClass })),
 ];
-/** Two fields share a row where both fit at these widths, multiplied by the system text size. */
-const WIDE_FIELD_WIDTH = 150;
-const NARROW_FIELD_WIDTH = 120;
 
 type FieldName = keyof typeof EMPTY_VALUES;
 
@@ -30,7 +27,6 @@ type FieldName = keyof typeof EMPTY_VALUES;
 export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null) => void }) {
   const [values, setValues] = useState(EMPTY_VALUES);
   const [errors, setErrors] = useState<z.core.$ZodFlattenedError<SearchQuery> | null>(null);
-  const { fontScale } = useWindowDimensions();
   const formError = errors?.formErrors[0];
   useAnnouncement(formError);
 
@@ -62,35 +58,27 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
       onChangeText: createChangeHandler(name),
       onSubmitEditing: submitForm,
     }) as const;
-  const wideColumn = [styles.wideColumn, { flexBasis: WIDE_FIELD_WIDTH * fontScale }];
-  const narrowColumn = [styles.narrowColumn, { flexBasis: NARROW_FIELD_WIDTH * fontScale }];
 
   return (
     <View style={layout.stack}>
       <TextField label="Name" placeholder="Person or club" {...getTextProps('name')} />
       <View style={styles.fieldRow}>
-        <View style={wideColumn}>
+        <View style={styles.cityColumn}>
           <TextField label="City" {...getTextProps('city')} />
         </View>
-        <View style={narrowColumn}>
+        <View style={styles.zipColumn}>
           <TextField label="ZIP" inputMode="numeric" {...getTextProps('zip')} />
         </View>
       </View>
-      <View style={styles.fieldRow}>
-        <View style={wideColumn}>
-          <SelectField label="State" options={STATE_OPTIONS} {...getSelectProps('state')} />
-        </View>
-        <View style={narrowColumn}>
-          <SelectField label="Class" options={CLASS_OPTIONS} {...getSelectProps('operClass')} />
-        </View>
-      </View>
+      <SelectField label="State" options={STATE_OPTIONS} {...getSelectProps('state')} />
+      <SelectField label="Class" options={CLASS_OPTIONS} {...getSelectProps('operClass')} />
       {formError !== undefined && <AppText tone="error">{formError}</AppText>}
       <View style={styles.fieldRow}>
         <Button
           variant="primary"
           icon={Search}
           label="Search"
-          style={styles.wideColumn}
+          style={styles.searchButton}
           onPress={submitForm}
         />
         <Button label="Clear" onPress={clearForm} />
@@ -101,6 +89,7 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
 
 const styles = StyleSheet.create({
   fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  wideColumn: { flexGrow: 2, flexShrink: 1 },
-  narrowColumn: { flexGrow: 1, flexShrink: 1 },
+  cityColumn: { flex: 4 },
+  zipColumn: { flex: 3 },
+  searchButton: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_PAGE, type SearchQuery, type SearchResponse } from '@callsign-lookup/core';
 import { skipToken, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useAppConfig } from '../../api/AppConfig';
 import { fetchSearchPage } from '../../api/server/search';
 
@@ -12,12 +13,19 @@ function mergePages({ pages }: InfiniteData<SearchResponse>) {
   };
 }
 
-export type LicenseSearch = ReturnType<typeof useLicenseSearch>;
+export type LicenseSearch = ReturnType<typeof useLicenseSearch>['search'];
 
-export function useLicenseSearch(query: SearchQuery | null) {
+/** Each submission is a new request, even with an unchanged query. Submitting `null` clears the results. */
+export function useLicenseSearch() {
   const { serverUrl } = useAppConfig();
-  return useInfiniteQuery({
-    queryKey: ['search', query],
+  const [{ query, submissionCount }, setSubmission] = useState({
+    query: null as SearchQuery | null,
+    submissionCount: 0,
+  });
+  const submitQuery = (newQuery: SearchQuery | null) =>
+    setSubmission({ query: newQuery, submissionCount: submissionCount + 1 });
+  const search = useInfiniteQuery({
+    queryKey: ['search', query, submissionCount],
     queryFn: query
       ? ({ pageParam, signal }) => fetchSearchPage(serverUrl, { ...query, page: pageParam }, signal)
       : skipToken,
@@ -25,7 +33,7 @@ export function useLicenseSearch(query: SearchQuery | null) {
     getNextPageParam: ({ page, hasMore }: SearchResponse) =>
       hasMore && page < MAX_SEARCH_PAGE ? page + 1 : null,
     select: mergePages,
-    // A repeated earlier search starts from its first page instead of refetching every page that it had.
     gcTime: 0,
   });
+  return { query, submitQuery, search };
 }
