@@ -3,6 +3,7 @@ export * from './api/licenses';
 export * from './api/referenceData';
 export * from './api/vanity';
 export * from './callsign';
+export * from './clamp';
 export * from './dates/calendarDate';
 export * from './dates/utcTime';
 export * from './geo';

@@ -42,7 +42,7 @@ export function RootStack() {
       <Stack.Screen
         name="CallsignResearch"
         component={CallsignResearchScreen}
-        options={{ title: 'Callsign research' }}
+        options={{ title: 'Research' }}
       />
     </Stack.Navigator>
   );

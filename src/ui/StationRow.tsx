@@ -1,7 +1,8 @@
-import { spellCallsign, type LookupMode } from '@callsign-lookup/core';
+import type { LookupMode } from '@callsign-lookup/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { CallsignText } from './CallsignText';
 import { layout } from './layout';
 import { accentColors, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,12 +14,11 @@ type StationRowProps = Omit<TouchableProps, 'children'> & {
   location?: string | null;
   /** A short fact at the end of the first line, such as the license class. */
   detail?: string | null;
-  /** Content under the text, such as a badge. `accessibleStatus` is its text equivalent. */
+  /** Content under the text, such as a badge. */
   children?: ReactNode;
-  accessibleStatus?: string | null;
 };
 
-/** One station in a list. Its accessible name starts with the spelled callsign. */
+/** One station in a list. Its accessible name is composed from its content, with the callsign spelled. */
 export function StationRow({
   callsign,
   mode = 'US',
@@ -26,23 +26,14 @@ export function StationRow({
   location,
   detail,
   children,
-  accessibleStatus,
   style,
   ...props
 }: StationRowProps) {
   const description = [name, location].filter(Boolean).join(' · ');
   return (
-    <Touchable
-      aria-label={[spellCallsign(callsign), name, location, detail, accessibleStatus]
-        .filter(Boolean)
-        .join(', ')}
-      style={[layout.bottomBorder, styles.row, style]}
-      {...props}
-    >
+    <Touchable style={[layout.bottomBorder, styles.row, style]} {...props}>
       <View style={[layout.wrappingRow, layout.spaceBetween]}>
-        <AppText variant="callsign" style={[layout.shrink, { color: accentColors[mode] }]}>
-          {callsign}
-        </AppText>
+        <CallsignText callsign={callsign} style={[layout.shrink, { color: accentColors[mode] }]} />
         {Boolean(detail) && (
           <AppText variant="monoSmall" tone="muted" style={layout.shrink}>
             {detail}
@@ -59,6 +50,4 @@ export function StationRow({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { justifyContent: 'center', gap: 2, paddingVertical: spacing.sm },
-});
+const styles = StyleSheet.create({ row: { justifyContent: 'center', gap: 2, paddingVertical: spacing.sm } });

@@ -11,7 +11,7 @@ export type TextFieldProps = ComponentProps<typeof TextInput> & {
   label: string;
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean;
-  variant?: 'body' | 'mono' | 'callsign' | 'figure';
+  variant?: 'body' | 'mono' | 'callsign' | 'figure' | 'display';
   error?: string | null;
   hint?: string;
   /** Controls inside the frame, after the text. */

@@ -3,7 +3,7 @@ import type { Favorite } from '../../store/favorites';
 import { StationRow } from '../../ui/StationRow';
 import { useAppNavigation } from '../routes';
 import type { SavedStationRowProps } from '../savedStations/DeletableRow';
-import { LicenseTermBadge, useLicenseTermLabels } from '../vanity/LicenseTermBadge';
+import { LicenseTermBadge } from '../vanity/LicenseTermBadge';
 
 export function FavoriteRow({
   item: { callsign, mode, snapshot },
@@ -11,7 +11,6 @@ export function FavoriteRow({
 }: SavedStationRowProps<Favorite>) {
   const navigation = useAppNavigation();
   const expiryDate = isDxRecord(snapshot) ? null : snapshot.expiryDate;
-  const termLabels = useLicenseTermLabels(expiryDate);
   return (
     <StationRow
       callsign={callsign}
@@ -19,7 +18,6 @@ export function FavoriteRow({
       name={snapshot.name}
       location={formatRecordLocation(snapshot)}
       detail={mode}
-      accessibleStatus={termLabels.join(', ')}
       onPress={() => navigation.navigate('Station', { callsign, mode })}
       {...props}
     >
