@@ -3,8 +3,15 @@ import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 import type { FeatureCollection } from 'geojson';
 import type { ComponentType } from 'react';
 
+export interface MapSource {
+  type: 'geojson';
+  data: FeatureCollection;
+  tolerance: number;
+  buffer: number;
+}
+
 export interface MapStyle extends Pick<StyleSpecification, 'version' | 'layers'> {
-  sources: Record<string, { type: 'geojson'; data: FeatureCollection }>;
+  sources: Record<string, MapSource>;
 }
 
 export interface MapCamera {

@@ -15,8 +15,9 @@ const indexedPlaces = selectPlaces().map((place) => {
 
 const encodedTiles = DETAIL_LEVELS.map(({ unitsPerDegree }, levelIndex) =>
   clipToTiles(readSourceLayers(levelIndex), unitsPerDegree).map((geometry, tileIndex) => {
+    // The app rounds the zoom when it selects labels.
     const places = indexedPlaces.filter(
-      (place) => place.tileIndex === tileIndex && getLevelIndex(place.minZoom) <= levelIndex,
+      (place) => place.tileIndex === tileIndex && getLevelIndex(place.minZoom - 0.5) <= levelIndex,
     );
     return encodeTile({ ...geometry, places }, levelIndex, tileIndex);
   }),

@@ -1,5 +1,10 @@
 import { RADIANS_PER_DEGREE } from './angles';
-import { computeGreatCirclePath, EARTH_RADIUS_KM, type GreatCirclePath } from './greatCircle';
+import {
+  computeGreatCirclePath,
+  EARTH_CIRCUMFERENCE_KM,
+  EARTH_RADIUS_KM,
+  type GreatCirclePath,
+} from './greatCircle';
 import type { Position, StationPosition } from './position';
 
 /** Half the beamwidth of a three-element Yagi: with a larger error, the station can lie outside the main lobe. */
@@ -8,6 +13,8 @@ const MAX_ESTIMATE_UNCERTAINTY_DEGREES = 30;
 export interface StationPath extends GreatCirclePath {
   /** The largest bearing error that `radiusKm` allows; 180 when it covers the origin or its antipode. */
   bearingUncertaintyDegrees: number;
+  /** Whether the station is closer to the origin's antipode than to the origin. */
+  isNearAntipode: boolean;
 }
 
 function computeBearingUncertainty(distanceKm: number, radiusKm: number): number {
@@ -24,7 +31,12 @@ export function computeStationPath(origin: Position, station: StationPosition): 
   const path = computeGreatCirclePath(origin, station.position);
   const bearingUncertaintyDegrees = computeBearingUncertainty(path.distanceKm, station.radiusKm);
   const isEstimate = station.precision !== 'address' && station.precision !== 'grid';
+  const stationPath = {
+    ...path,
+    bearingUncertaintyDegrees,
+    isNearAntipode: path.distanceKm > EARTH_CIRCUMFERENCE_KM / 4,
+  };
   return isEstimate && bearingUncertaintyDegrees > MAX_ESTIMATE_UNCERTAINTY_DEGREES
-    ? { ...path, bearingDegrees: null, longPathBearingDegrees: null, bearingUncertaintyDegrees }
-    : { ...path, bearingUncertaintyDegrees };
+    ? { ...stationPath, bearingDegrees: null, longPathBearingDegrees: null }
+    : stationPath;
 }

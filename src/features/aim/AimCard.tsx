@@ -11,12 +11,14 @@ import {
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../platform/useCurrentMinute';
+import { useSetting } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { useOrigin } from '../location/useOrigin';
 import type { StationProps } from '../map/StationMap';
+import { createPathReadout } from '../station/pathReadout';
 import { HeadingDial } from './HeadingDial';
 import { PathOption } from './PathOption';
 
@@ -25,14 +27,12 @@ const MIN_REPORTED_UNCERTAINTY_DEGREES = 3;
 function describeHeadingLimit({
   bearingDegrees,
   bearingUncertaintyDegrees,
-  distanceKm,
-  longPathDistanceKm,
+  isNearAntipode,
 }: StationPath): string | null {
-  const isNearAntipode = distanceKm > longPathDistanceKm / 3;
   if (bearingDegrees === null || bearingUncertaintyDegrees === 180) {
     return isNearAntipode
       ? 'This station is almost exactly opposite you on the globe, so any heading may reach it.'
-      : 'You are too close to tell the direction from what is known of its position.';
+      : 'This station is so close that it could be in any direction.';
   }
   if (bearingUncertaintyDegrees < MIN_REPORTED_UNCERTAINTY_DEGREES) return null;
   return `Its exact position is unknown, so these headings can be ${Math.round(bearingUncertaintyDegrees)}° off.`;
@@ -47,6 +47,7 @@ function describeDeclination(declinationDegrees: number, date: Date): string {
 /** Renders nothing without an origin: Station Detail asks for one. */
 export function AimCard({ stationPosition }: StationProps) {
   const origin = useOrigin();
+  const units = useSetting('units');
   const date = new Date(useCurrentMinute());
   const [selectedPathType, setSelectedPathType] = useState<PathType>('short');
   if (!origin) return null;
@@ -63,7 +64,8 @@ export function AimCard({ stationPosition }: StationProps) {
           <PathOption
             key={pathType}
             pathType={pathType}
-            leg={getPathLeg(path, pathType)}
+            bearingDegrees={getPathLeg(path, pathType).bearingDegrees}
+            distance={createPathReadout(origin.position, stationPosition, units, pathType).distance}
             declinationDegrees={declinationDegrees}
             isSelected={pathType === selectedPathType}
             onSelect={() => setSelectedPathType(pathType)}

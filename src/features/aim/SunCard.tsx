@@ -6,6 +6,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { BORDER_WIDTH, colors, spacing } from '../../ui/tokens';
 import { useOrigin } from '../location/useOrigin';
+import { getEstimateName } from '../map/describeMap';
 import type { StationProps } from '../map/StationMap';
 import { formatCommonInterval } from './formatSunTimes';
 import { SunColumn } from './SunColumn';
@@ -19,7 +20,7 @@ export function SunCard({ stationPosition }: StationProps) {
   const origin = useOrigin();
   const time = useCurrentMinute();
   const date = new Date(time);
-  const { position, precision } = stationPosition;
+  const { position } = stationPosition;
   const intervals = useMemo(
     () => origin && findCommonIntervals(origin.position, position, new Date(time)),
     [origin, position, time],
@@ -44,7 +45,7 @@ export function SunCard({ stationPosition }: StationProps) {
         ))}
       {isRegionCentre(stationPosition) && (
         <AppText variant="caption" tone="muted">
-          {`Their times are for the middle of the ${precision === 'area' ? 'call area' : 'country'}.`}
+          Their times are for the middle of the {getEstimateName(stationPosition)}.
         </AppText>
       )}
     </Card>

@@ -76,12 +76,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
         <MapLegend time={time} />
         {origin && route ? (
           <>
-            <PathSummary
-              origin={origin}
-              stationPosition={stationPosition}
-              pathType={pathType}
-              leg={route.leg}
-            />
+            <PathSummary origin={origin} stationPosition={stationPosition} pathType={pathType} />
             <View style={styles.controls}>
               <SegmentedControl
                 label="Projection"

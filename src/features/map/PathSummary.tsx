@@ -1,49 +1,45 @@
-import {
-  formatBearing,
-  formatDistance,
-  type PathLeg,
-  type PathType,
-  type StationPosition,
-} from '@callsign-lookup/core';
+import type { PathType, StationPosition } from '@callsign-lookup/core';
 import { View } from 'react-native';
 import { useSetting } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
-import { Badge } from '../../ui/Badge';
 import { layout } from '../../ui/layout';
 import type { Origin } from '../location/useOrigin';
-import { describePathLeg, getEstimateLabel } from './describeMap';
+import { createPathReadout } from '../station/pathReadout';
+import { getEstimateName } from './describeMap';
 
 interface PathSummaryProps {
   origin: Origin;
   stationPosition: StationPosition;
   pathType: PathType;
-  leg: PathLeg;
 }
 
-export function PathSummary({ origin, stationPosition, pathType, leg }: PathSummaryProps) {
+export function PathSummary({ origin, stationPosition, pathType }: PathSummaryProps) {
   const units = useSetting('units');
-  const estimateLabel = getEstimateLabel(stationPosition);
+  const { heading, distance, missingHeadingReason } = createPathReadout(
+    origin.position,
+    stationPosition,
+    units,
+    pathType,
+  );
+  const originName = origin.source === 'myGrid' ? 'My grid square' : 'this phone';
+  const estimateName = getEstimateName(stationPosition);
+  const destination = estimateName === undefined ? stationPosition.grid : `the middle of the ${estimateName}`;
   return (
-    <View>
-      <View
-        accessible
-        role="group"
-        aria-label={describePathLeg(pathType, leg, units)}
-        style={[layout.wrappingRow, layout.spaceBetween]}
-      >
-        {leg.bearingDegrees !== null && (
-          <AppText variant="figure" tone="accent">
-            {formatBearing(leg.bearingDegrees)}
+    <View accessible>
+      <View style={[layout.wrappingRow, layout.spaceBetween]}>
+        {heading && (
+          <AppText variant="figure" tone="accent" aria-label={heading.accessibleText}>
+            {heading.text}
           </AppText>
         )}
-        <AppText variant="figure">{formatDistance(leg.distanceKm, units)}</AppText>
-      </View>
-      <View style={[layout.wrappingRow, layout.spaceBetween]}>
-        <AppText variant="small" tone="secondary" style={layout.shrink}>
-          {`From ${origin.source === 'myGrid' ? 'My grid square' : 'your position'}, ${origin.grid}`}
+        <AppText variant="figure" aria-label={distance.accessibleText}>
+          {distance.text}
         </AppText>
-        {estimateLabel !== undefined && <Badge label={estimateLabel} tone="warning" />}
       </View>
+      {missingHeadingReason !== null && <AppText variant="small">{missingHeadingReason}</AppText>}
+      <AppText variant="small" tone="secondary">
+        From {originName} ({origin.grid}) to {destination}
+      </AppText>
     </View>
   );
 }

@@ -15,13 +15,13 @@ interface ZoomControlsProps {
 export function ZoomControls({ onZoom, onReset }: ZoomControlsProps) {
   return (
     <View style={[layout.panel, styles.controls]}>
-      <IconButton icon={Minus} label="Zoom out" onPress={() => onZoom(-1)} />
       <IconButton icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />
+      <IconButton icon={Minus} label="Zoom out" onPress={() => onZoom(-1)} />
       <IconButton icon={Scan} label="Reset view" onPress={onReset} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, flexDirection: 'row' },
+  controls: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

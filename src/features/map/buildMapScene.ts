@@ -90,10 +90,9 @@ export function buildMapScene(
     shapes.path = { type: 'LineString', coordinates: pathPositions.map(toCoordinates) };
 
   const markers = route ? [createMarker('origin', 'You', route.origin, pathPositions[1])] : [];
+  const label = hasGrid && !route ? [callsign, station.grid].join(' ') : callsign;
   if (!isRegionCentre(station))
-    markers.push(
-      createMarker('station', callsign, station.position, pathPositions[pathPositions.length - 2]),
-    );
+    markers.push(createMarker('station', label, station.position, pathPositions[pathPositions.length - 2]));
 
   const endPositions = [...(route ? [route.origin] : []), station.position, ...(areaRing ?? [])];
   return { shapes, markers, endPositions, pathPositions };

@@ -23,11 +23,11 @@ export interface Size {
 }
 
 export const mapColors = {
-  water: '#14232F',
-  land: '#2F3B45',
-  coast: '#55687A',
-  countryBorder: '#6C7C8C',
-  stateBorder: '#4F5E6C',
+  water: '#15293A',
+  land: '#3A4853',
+  coast: '#647A8E',
+  countryBorder: '#8494A4',
+  stateBorder: '#5E6E7D',
   night: '#000208',
   greyLine: '#C9D3DD',
   halo: colors.background,
@@ -63,8 +63,15 @@ export const PLACE_STYLES: Record<Place['kind'], { color: string; fontSize: numb
   city: { color: '#CBD4DD', fontSize: 10.5 },
 };
 
-export const CITY_DOT_RADIUS = 1.75;
+/** The advance of every glyph of the label font. */
+export const CHARACTER_WIDTH_EM = 0.6;
+
 export const MARKER_STYLE = { radius: 5.5, outlineWidth: 2, fontSize: 13 } as const;
+
+/** A city's dot is the first character of its label, so a label that has no room hides its dot too. */
+export function formatPlaceLabel({ kind, name }: Place): string {
+  return kind === 'city' ? `•${name}` : name;
+}
 
 export function toCoordinates({ lat, lon }: Position): Coordinates {
   return [lon, lat];

@@ -6,11 +6,10 @@ import {
   type CameraRef,
   type StyleSpecification,
 } from '@maplibre/maplibre-react-native';
-import type { FeatureCollection } from 'geojson';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { fontFamilies } from '../../ui/tokens';
-import type { MapStyle, MapViewProps } from '../MapView';
+import type { MapSource, MapStyle, MapViewProps } from '../MapView';
 
 /** MapLibre Native cannot use system fonts. `asset://` is Android's assets directory and the iOS bundle's root. */
 const FONT_FACES = {
@@ -18,18 +17,12 @@ const FONT_FACES = {
     Platform.OS === 'ios' ? 'asset://GeistMono_500Medium.ttf' : 'asset://fonts/GeistMono-Medium.ttf',
 };
 
-function MapSource({
-  id,
-  data,
-  layers,
-}: {
-  id: string;
-  data: FeatureCollection;
-  layers: MapStyle['layers'];
-}) {
+type SourceLayersProps = MapSource & Pick<MapStyle, 'layers'> & { id: string };
+
+function SourceLayers({ id, data, tolerance, buffer, layers }: SourceLayersProps) {
   const json = useMemo(() => JSON.stringify(data), [data]);
   return (
-    <GeoJSONSource id={id} data={json}>
+    <GeoJSONSource id={id} data={json} tolerance={tolerance} buffer={buffer}>
       {layers
         .filter((layer) => 'source' in layer && layer.source === id)
         .map((layer) => (
@@ -93,8 +86,8 @@ export function NativeMapView({
         }}
         maxZoom={maxZoom}
       />
-      {Object.entries(mapStyle.sources).map(([id, { data }]) => (
-        <MapSource key={id} id={id} data={data} layers={mapStyle.layers} />
+      {Object.entries(mapStyle.sources).map(([id, source]) => (
+        <SourceLayers key={id} id={id} {...source} layers={mapStyle.layers} />
       ))}
     </Map>
   );

@@ -17,7 +17,7 @@ import {
   loadVisibleBaseShapes,
 } from './azimuthalView';
 import { layOutLabels, projectMarkers } from './layOutLabels';
-import { MapLabel } from './MapLabel';
+import { MapLabels } from './MapLabels';
 import { ShapePaths } from './ShapePaths';
 
 /** An azimuthal equidistant map centred on `origin`: every beam heading is a straight line from the centre. */
@@ -38,7 +38,10 @@ export function AzimuthalMap({
   const view = useMemo(() => createAzimuthalView(origin, rangeKm, radiusPx), [origin, rangeKm, radiusPx]);
   const baseShapes = useMemo(() => loadVisibleBaseShapes(view), [view]);
   const markers = useMemo(() => projectMarkers(view, scene.markers), [view, scene]);
-  const labels = useMemo(() => layOutLabels(view, markers, units), [view, markers, units]);
+  const { markerLabels, mapLabels } = useMemo(
+    () => layOutLabels(view, markers, units),
+    [view, markers, units],
+  );
 
   return (
     <>
@@ -56,15 +59,14 @@ export function AzimuthalMap({
               key={distanceKm}
               r={(radiusPx * distanceKm) / rangeKm}
               fill="none"
-              stroke={colors.controlBorder}
+              stroke={colors.textMuted}
               strokeDasharray="1 4"
             />
           ))}
           <BearingScale radius={radiusPx} />
+          <MapLabels labels={mapLabels} />
           <ShapePaths view={view} shapes={scene.shapes} layers={listPathLayers(accentColor)} />
-          {labels.map((label, index) => (
-            <MapLabel key={index} {...label} />
-          ))}
+          <MapLabels labels={markerLabels} />
           {markers.map(({ kind, point }) => (
             <Circle
               key={kind}

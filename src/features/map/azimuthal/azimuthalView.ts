@@ -1,4 +1,5 @@
 import {
+  clamp,
   computeGreatCirclePath,
   convertDistance,
   EARTH_CIRCUMFERENCE_KM,
@@ -33,7 +34,7 @@ export interface AzimuthalView {
 }
 
 export function constrainRange(rangeKm: number): number {
-  return Math.min(Math.max(rangeKm, MIN_RANGE_KM), MAX_RANGE_KM);
+  return clamp(rangeKm, MIN_RANGE_KM, MAX_RANGE_KM);
 }
 
 export function fitRange(origin: Position, { endPositions, pathPositions }: MapScene): number {

@@ -1,34 +1,39 @@
-import { formatDistance, type DistanceUnits } from '@callsign-lookup/core';
+import { clamp, formatDistance, type DistanceUnits } from '@callsign-lookup/core';
 import { colors } from '../../../ui/tokens';
 import type { MapMarker } from '../buildMapScene';
-import { mapColors, MARKER_STYLE, PLACE_STYLES, toCoordinates } from '../mapLayers';
+import {
+  CHARACTER_WIDTH_EM,
+  formatPlaceLabel,
+  mapColors,
+  MARKER_STYLE,
+  PLACE_STYLES,
+  toCoordinates,
+} from '../mapLayers';
 import { loadPlaces } from '../tiles/baseMap';
 import { listRingDistances, type AzimuthalView } from './azimuthalView';
 
-/** The advance of every Geist Mono glyph, in em. */
-const CHARACTER_WIDTH = 0.6;
 const LABEL_GAP_PX = 3;
 const RING_FONT_SIZE = 9;
 
 type Point = [x: number, y: number];
 
 /** `x` and `y` are the centre of the text. */
-export interface Label {
+interface TextBox {
   text: string;
   x: number;
   y: number;
   fontSize: number;
-  color: string;
-  cityPoint?: Point;
 }
+
+export type Label = TextBox & { color: string };
 
 export type ProjectedMarker = MapMarker & { point: Point };
 
-function getHalfWidth({ text, fontSize }: Label): number {
-  return (text.length * fontSize * CHARACTER_WIDTH) / 2;
+function getHalfWidth({ text, fontSize }: TextBox): number {
+  return (text.length * fontSize * CHARACTER_WIDTH_EM) / 2;
 }
 
-function areOverlapping(first: Label, second: Label): boolean {
+function areOverlapping(first: TextBox, second: TextBox): boolean {
   return (
     Math.abs(first.y - second.y) < (first.fontSize + second.fontSize) / 2 + LABEL_GAP_PX &&
     Math.abs(first.x - second.x) < getHalfWidth(first) + getHalfWidth(second) + LABEL_GAP_PX
@@ -60,11 +65,15 @@ function createMarkerLabel(
     color: mapColors.origin,
   };
   const maxX = Math.max(radiusPx - getHalfWidth(label), 0);
-  return { ...label, x: Math.min(Math.max(x, -maxX), maxX) };
+  return { ...label, x: clamp(x, -maxX, maxX) };
 }
 
-/** Returns the labels of the markers, then of each distance ring and place that has room inside the disc. */
-export function layOutLabels(view: AzimuthalView, markers: ProjectedMarker[], units: DistanceUnits): Label[] {
+/** `mapLabels` holds each distance ring and place whose label has room inside the disc. */
+export function layOutLabels(
+  view: AzimuthalView,
+  markers: ProjectedMarker[],
+  units: DistanceUnits,
+): Record<'markerLabels' | 'mapLabels', Label[]> {
   const { projection, radiusPx, rangeKm, bounds, zoom } = view;
   const stationY = markers.find(({ kind }) => kind === 'station')?.point[1] ?? 0;
   const ringLabels = listRingDistances(rangeKm, units).map((distanceKm): Label => ({
@@ -74,28 +83,26 @@ export function layOutLabels(view: AzimuthalView, markers: ProjectedMarker[], un
     fontSize: RING_FONT_SIZE,
     color: colors.textSecondary,
   }));
-  const placeLabels = loadPlaces(bounds, zoom).map(({ name, kind, coordinates }): Label => {
-    const [x, y] = projection(coordinates)!;
-    const label = { text: name, x, y, ...PLACE_STYLES[kind] };
-    return kind === 'city' ? { ...label, y: y + 0.85 * label.fontSize, cityPoint: [x, y] } : label;
+  const placeLabels = loadPlaces(bounds, zoom).map((place): Label => {
+    const [x, y] = projection(place.coordinates)!;
+    const label = { text: formatPlaceLabel(place), x, y, ...PLACE_STYLES[place.kind] };
+    return place.kind === 'city' ? { ...label, x: x + getHalfWidth({ ...label, text: place.name }) } : label;
   });
 
-  const pinBoxes = markers.map(({ point: [x, y] }): Label => ({
-    text: ' ',
-    x,
-    y,
-    fontSize: MARKER_STYLE.fontSize,
-    color: '',
-  }));
-  const labels = markers.map((marker) => createMarkerLabel(marker, radiusPx));
+  const markerLabels = markers.map((marker) => createMarkerLabel(marker, radiusPx));
+  const occupiedBoxes: TextBox[] = [
+    ...markerLabels,
+    ...markers.map(({ point: [x, y] }) => ({ text: ' ', x, y, fontSize: MARKER_STYLE.fontSize })),
+  ];
+  const mapLabels = [];
   for (const label of [...ringLabels, ...placeLabels]) {
     const cornerDistance = Math.hypot(
       Math.abs(label.x) + getHalfWidth(label),
       Math.abs(label.y) + label.fontSize / 2,
     );
-    const isOverlapping = (other: Label) => areOverlapping(label, other);
-    if (cornerDistance < radiusPx && !labels.some(isOverlapping) && !pinBoxes.some(isOverlapping))
-      labels.push(label);
+    if (cornerDistance > radiusPx || occupiedBoxes.some((box) => areOverlapping(label, box))) continue;
+    occupiedBoxes.push(label);
+    mapLabels.push(label);
   }
-  return labels;
+  return { markerLabels, mapLabels };
 }

@@ -2,8 +2,9 @@ import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../../platform/MapView';
 import type { MapScene } from '../buildMapScene';
 import type { NightShapes, Size } from '../mapLayers';
+import { MapNote } from '../MapNote';
 import { ZoomControls } from '../ZoomControls';
-import { constrainCamera, fitCamera } from './mercatorCamera';
+import { constrainCamera, fitCamera, MAX_LATITUDE } from './mercatorCamera';
 import { MercatorMap } from './MercatorMap';
 
 export interface InteractiveMapProps {
@@ -41,6 +42,9 @@ export function InteractiveMercatorMap({ scene, nightShapes, size }: Interactive
         visibleCamera={visibleCamera}
         onCameraChange={(camera) => setState({ fittedCamera, requestedCamera, visibleCamera: camera })}
       />
+      {scene.pathPositions.some(({ lat }) => Math.abs(lat) > MAX_LATITUDE) && (
+        <MapNote text="The path crosses the pole, off this map. The azimuthal map shows all of it." />
+      )}
       <ZoomControls
         onZoom={(step) =>
           moveCamera(constrainCamera({ ...visibleCamera, zoom: visibleCamera.zoom + step }, size))

@@ -8,7 +8,7 @@ import type { MapStyle } from '../../../platform/MapView';
 import { fontFamilies } from '../../../ui/tokens';
 import {
   BASE_LAYERS,
-  CITY_DOT_RADIUS,
+  CHARACTER_WIDTH_EM,
   listPathLayers,
   mapColors,
   MARKER_STYLE,
@@ -19,8 +19,11 @@ import {
 import { PLACE_KINDS } from '../tiles/tileFormat';
 
 /** In drawing order. */
-const SOURCE_IDS = ['base', 'night', 'path', 'places', 'markers'] as const;
+const SOURCE_IDS = ['base', 'night', 'places', 'path', 'markers'] as const;
 type SourceId = (typeof SOURCE_IDS)[number];
+
+/** Wide enough for the widest line. MapLibre's default of 128 doubles the geometry that it processes. */
+const TILE_BUFFER_PX = 8;
 
 const LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
   'text-field': ['get', 'label'],
@@ -55,27 +58,18 @@ function buildShapeLayers(source: SourceId, layers: ShapeLayer[]): LayerSpecific
 }
 
 /** MapLibre places the labels of later layers first. */
-const PLACE_LAYERS: LayerSpecification[] = [
-  {
-    id: 'city-dot',
-    type: 'circle',
-    source: 'places',
-    filter: createFilter('city'),
-    paint: { 'circle-color': PLACE_STYLES.city.color, 'circle-radius': CITY_DOT_RADIUS },
+const PLACE_LAYERS = [...PLACE_KINDS].reverse().map((kind): LayerSpecification => ({
+  id: `${kind}-label`,
+  type: 'symbol',
+  source: 'places',
+  filter: createFilter(kind),
+  layout: {
+    ...LABEL_LAYOUT,
+    'text-size': PLACE_STYLES[kind].fontSize,
+    ...(kind === 'city' && { 'text-anchor': 'left', 'text-offset': [-CHARACTER_WIDTH_EM / 2, 0] }),
   },
-  ...[...PLACE_KINDS].reverse().map((kind): LayerSpecification => ({
-    id: `${kind}-label`,
-    type: 'symbol',
-    source: 'places',
-    filter: createFilter(kind),
-    layout: {
-      ...LABEL_LAYOUT,
-      'text-size': PLACE_STYLES[kind].fontSize,
-      ...(kind === 'city' && { 'text-anchor': 'top', 'text-offset': [0, 0.3] }),
-    },
-    paint: { ...LABEL_HALO, 'text-color': PLACE_STYLES[kind].color },
-  })),
-];
+  paint: { ...LABEL_HALO, 'text-color': PLACE_STYLES[kind].color },
+}));
 
 function buildMarkerLayers(accentColor: string): LayerSpecification[] {
   const pinLayers = Object.entries({ origin: mapColors.origin, station: accentColor }).map(
@@ -103,6 +97,8 @@ function buildMarkerLayers(accentColor: string): LayerSpecification[] {
       'text-anchor': labelSide === 'above' ? 'bottom' : 'top',
       'text-offset': [0, labelSide === 'above' ? -0.7 : 0.7],
       'text-allow-overlap': true,
+      // Keeps place labels off the pin.
+      'text-padding': 14,
     },
     paint: { ...LABEL_HALO, 'text-halo-width': 2, 'text-color': mapColors.origin },
   }));
@@ -116,13 +112,19 @@ export function buildMapStyle(
 ): MapStyle {
   return {
     version: 8,
-    sources: Object.fromEntries(SOURCE_IDS.map((id) => [id, { type: 'geojson', data: sourceData[id] }])),
+    // Simplifying the tiles separately would open gaps between them.
+    sources: Object.fromEntries(
+      SOURCE_IDS.map((id) => [
+        id,
+        { type: 'geojson', data: sourceData[id], tolerance: 0, buffer: TILE_BUFFER_PX },
+      ]),
+    ),
     layers: [
       { id: 'water', type: 'background', paint: { 'background-color': mapColors.water } },
       ...buildShapeLayers('base', BASE_LAYERS),
       ...buildShapeLayers('night', NIGHT_LAYERS),
-      ...buildShapeLayers('path', listPathLayers(accentColor)),
       ...PLACE_LAYERS,
+      ...buildShapeLayers('path', listPathLayers(accentColor)),
       ...buildMarkerLayers(accentColor),
     ],
   };

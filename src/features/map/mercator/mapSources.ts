@@ -1,6 +1,6 @@
 import type { FeatureCollection, GeoJsonProperties, Geometry } from 'geojson';
 import type { MapMarker } from '../buildMapScene';
-import { toCoordinates, type MapShapes } from '../mapLayers';
+import { formatPlaceLabel, toCoordinates, type MapShapes } from '../mapLayers';
 import type { Place } from '../tiles/tileFormat';
 
 function createCollection(entries: [Geometry, GeoJsonProperties][]): FeatureCollection {
@@ -20,9 +20,9 @@ export function collectShapes(shapes: MapShapes): FeatureCollection {
 
 export function collectPlaces(places: Place[]): FeatureCollection {
   return createCollection(
-    places.map(({ kind, name, coordinates }) => [
-      { type: 'Point', coordinates },
-      { kind, label: name },
+    places.map((place) => [
+      { type: 'Point', coordinates: place.coordinates },
+      { kind: place.kind, label: formatPlaceLabel(place) },
     ]),
   );
 }

@@ -1,4 +1,10 @@
-import { normalizeSignedAngle, RADIANS_PER_DEGREE, type Bounds, type Position } from '@callsign-lookup/core';
+import {
+  clamp,
+  normalizeSignedAngle,
+  RADIANS_PER_DEGREE,
+  type Bounds,
+  type Position,
+} from '@callsign-lookup/core';
 import type { MapCamera } from '../../../platform/MapView';
 import type { MapScene } from '../buildMapScene';
 import type { Size } from '../mapLayers';
@@ -8,14 +14,10 @@ import { WORLD_SIZE_PX } from '../tiles/tileGrid';
 export const MAX_ZOOM = 11;
 export const MAX_LATITUDE = 85.05;
 
-/** Room for a marker's label. */
-const PADDING_PX = 44;
+/** Keeps a marker clear of the zoom controls, and leaves room for its label. */
+const PADDING_PX = 64;
 
 type Range = [min: number, max: number];
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Returns the Web Mercator y in the unit of longitude, so that the world spans ±180 on both axes. */
 function projectLatitude(lat: number): number {

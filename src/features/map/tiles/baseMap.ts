@@ -44,7 +44,7 @@ export function loadPlaces(bounds: Bounds, zoom: number): Place[] {
     .flatMap((tileIndex) => getTile(levelIndex, tileIndex).places)
     .filter(
       ({ minZoom, coordinates }) =>
-        minZoom <= Math.max(zoom, 0) &&
+        minZoom <= Math.max(Math.round(zoom), 0) &&
         coordinates[1] >= bounds.south &&
         coordinates[1] <= bounds.north &&
         normalizeBearing(coordinates[0] - bounds.west) <= bounds.east - bounds.west,

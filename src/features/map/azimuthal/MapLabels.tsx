@@ -1,10 +1,10 @@
-import { Circle, Text } from 'react-native-svg';
+import { Text } from 'react-native-svg';
 import { fontFamilies } from '../../../ui/tokens';
-import { CITY_DOT_RADIUS, mapColors } from '../mapLayers';
+import { mapColors } from '../mapLayers';
 import type { Label } from './layOutLabels';
 
 /** react-native-svg has no `paint-order`, so the halo is a second element. */
-export function MapLabel({ text, x, y, fontSize, color, cityPoint }: Label) {
+function MapLabel({ text, x, y, fontSize, color }: Label) {
   const textProps = {
     x,
     y: y + 0.35 * fontSize,
@@ -14,7 +14,6 @@ export function MapLabel({ text, x, y, fontSize, color, cityPoint }: Label) {
   } as const;
   return (
     <>
-      {cityPoint && <Circle cx={cityPoint[0]} cy={cityPoint[1]} r={CITY_DOT_RADIUS} fill={color} />}
       <Text {...textProps} stroke={mapColors.halo} strokeWidth={2.4} strokeLinejoin="round">
         {text}
       </Text>
@@ -23,4 +22,8 @@ export function MapLabel({ text, x, y, fontSize, color, cityPoint }: Label) {
       </Text>
     </>
   );
+}
+
+export function MapLabels({ labels }: { labels: Label[] }) {
+  return labels.map((label, index) => <MapLabel key={index} {...label} />);
 }

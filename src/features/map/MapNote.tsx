@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { layout } from '../../ui/layout';
+import { spacing } from '../../ui/tokens';
+
+/** A caption in the bottom left corner of a map. */
+export function MapNote({ text }: { text: string }) {
+  return (
+    <View style={[layout.panel, styles.note]}>
+      <AppText variant="caption" tone="secondary">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: spacing.sm,
+    maxWidth: '75%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+});
