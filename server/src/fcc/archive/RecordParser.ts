@@ -1,12 +1,20 @@
 import { FccRecord, MalformedRecordError } from './FccRecord';
 
 const CARRIAGE_RETURN = 0x0d;
+const SPACE = 0x20;
 /** More than the sum of the maximum field lengths of any record type below. */
 const MAX_RECORD_LENGTH = 2_000;
 
 export const FIELD_COUNTS = { HD: 59, EN: 30, AM: 18, AD: 31, VC: 6 };
 
 export type RecordType = keyof typeof FIELD_COUNTS;
+
+export function createEmptyRecord(recordType: RecordType): FccRecord {
+  const text = '|'.repeat(FIELD_COUNTS[recordType] - 1);
+  const record = new FccRecord(text.length);
+  record.load(Buffer.from(text), text, 0, text.length);
+  return record;
+}
 
 interface RecordHandlers {
   /** May throw `MalformedRecordError`. */
@@ -35,9 +43,10 @@ export class RecordParser {
     this.handlers = handlers;
   }
 
+  /** Overwrites each NUL in `chunk` with a space, because PostgreSQL's text type cannot hold one. */
   write(chunk: Buffer): void {
-    // PostgreSQL's text type cannot hold NUL.
-    const text = chunk.toString('latin1').replaceAll('\0', ' ');
+    for (let offset = chunk.indexOf(0); offset >= 0; offset = chunk.indexOf(0, offset)) chunk[offset] = SPACE;
+    const text = chunk.toString('latin1');
     let start = 0;
     for (let end = text.indexOf('\n'); end >= 0; start = end + 1, end = text.indexOf('\n', start)) {
       if (this.partialLine) this.completePartialLine(text.slice(0, end));

@@ -12,7 +12,8 @@ const MAX_MEMBER_BYTES = 2 ** 32;
 const MAX_EXPANSION_RATIO = 100;
 /** A member of at most this size may have any ratio. */
 const SMALL_MEMBER_BYTES = 2 ** 20;
-const CHUNK_BYTES = 2 ** 17;
+/** Below the size at which V8 allocates the decoded string as a large object. */
+const CHUNK_BYTES = 120 * 1024;
 /** The high-water mark lets zlib's thread inflate ahead while the main thread parses. */
 const INFLATE_OPTIONS: ZlibOptions & TransformOptions = {
   chunkSize: CHUNK_BYTES,

@@ -11,17 +11,14 @@ const MAX_CALLSIGN_LENGTH = 10;
 const CALLSIGN_PATTERN = new RegExp(`^(?:[A-Z0-9]{3,${MAX_CALLSIGN_LENGTH}})?$`);
 const STATUS_CODES: readonly string[] = licenseStatusSchema.options;
 
-/** The fields of a license that come from its HD and AM records. */
-export type LicenseGrant = ReturnType<LicenseJoin['getGrant']>;
-
 /**
  * The build side of a hash join on the license identifier: the HD and AM fields of every license, in about 55
  * bytes each. The much larger EN member streams past it, so no member needs to be in any order.
  */
 export class LicenseJoin {
-  private readonly columns;
+  readonly columns;
   /** By row index. Only clubs have a trustee. */
-  private readonly trustees = new Map<number, { callsign: string; name: string }>();
+  readonly trustees = new Map<number, { callsign: string; name: string }>();
 
   constructor(capacity: number) {
     this.columns = {
@@ -80,39 +77,23 @@ export class LicenseJoin {
     const rowIndex = this.matchRecord(record, this.columns.hasAmateurRecord);
     this.columns.operClass.set(rowIndex, operClass);
     this.columns.previousCallsign.set(rowIndex, record.getCode(AM.previousCallsign));
-    if (record.getText(AM.trusteeCallsign) || record.getText(AM.trusteeName))
+    if (!record.isEmpty(AM.trusteeCallsign) || !record.isEmpty(AM.trusteeName))
       this.trustees.set(rowIndex, {
         callsign: record.copyText(AM.trusteeCallsign).toUpperCase(),
         name: record.copyText(AM.trusteeName),
       });
   }
 
-  joinEntityRecord(record: FccRecord): LicenseGrant {
-    return this.getGrant(this.matchRecord(record, this.columns.hasEntityRecord));
+  /** Returns the row index of the license of `record`. */
+  matchEntityRecord(record: FccRecord): number {
+    return this.matchRecord(record, this.columns.hasEntityRecord);
   }
 
-  /** Returns the row indexes of the licenses for which `joinEntityRecord` was not called. */
-  listUnjoinedRows(): number[] {
+  listRowsWithoutEntity(): number[] {
     const rowIndexes = [];
     for (let rowIndex = 0; rowIndex < this.licenseCount; rowIndex++)
       if (!this.columns.hasEntityRecord[rowIndex]) rowIndexes.push(rowIndex);
     return rowIndexes;
-  }
-
-  getGrant(rowIndex: number) {
-    const { columns } = this;
-    return {
-      id: columns.id.get(rowIndex),
-      callsign: columns.callsign.get(rowIndex),
-      previousCallsign: columns.previousCallsign.get(rowIndex),
-      status: columns.status.get(rowIndex),
-      operClass: columns.operClass.get(rowIndex),
-      grantDate: columns.grantDate.get(rowIndex),
-      expiryDate: columns.expiryDate.get(rowIndex),
-      cancellationDate: columns.cancellationDate.get(rowIndex),
-      lastActionDate: columns.lastActionDate.get(rowIndex),
-      trustee: this.trustees.get(rowIndex),
-    };
   }
 
   /** Returns the row index of the license of `record`, and sets its flag in `matchFlags`. */

@@ -1,5 +1,6 @@
 import { ArchiveReader } from '../archive/ArchiveReader';
-import { MalformedRecordError, type DayNumber, type FccRecord } from '../archive/FccRecord';
+import { MalformedRecordError, type FccRecord } from '../archive/FccRecord';
+import type { DayNumber } from '../archive/parseDayNumber';
 import { findWeeklyRecordCount } from '../ingestLog';
 import { copyIntoStaging } from '../staging/copyIntoStaging';
 import { STAGING_SCHEMA } from '../staging/stagingSchema';
@@ -22,7 +23,7 @@ function parsePendingApplication(record: FccRecord): PendingApplication | null {
   const id = record.getId();
   if (!PENDING_STATUS_CODES.includes(record.getCode(AD.status))) return null;
   const receiptDate = record.getDate(AD.receiptDate);
-  if (receiptDate === null || !record.getText(AD.fileNumber))
+  if (receiptDate === null || record.isEmpty(AD.fileNumber))
     throw new MalformedRecordError(`pending application ${id} has no receipt date or no file number`);
   return { id, receiptDate, callsigns: new Set() };
 }
@@ -54,7 +55,7 @@ async function readApplications(reader: ArchiveReader) {
     [...pendingByFileNumber.values()].map(({ id, callsigns }) => [id, callsigns]),
   );
   await reader.readRecords('VC', (record) => {
-    if (record.getText(VC.requestedCallsign))
+    if (!record.isEmpty(VC.requestedCallsign))
       callsignsById.get(record.getId())?.add(record.copyText(VC.requestedCallsign).toUpperCase());
   });
   return { recordCount, pendingByFileNumber, changedFileNumbers };

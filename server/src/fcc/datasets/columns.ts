@@ -1,6 +1,7 @@
 // Typed-array columns of a fixed capacity. The operating system commits memory only to the pages that are written.
 
-import type { DayNumber } from '../archive/FccRecord';
+import type { TextSink } from '../archive/FccRecord';
+import type { DayNumber } from '../archive/parseDayNumber';
 
 const NULL_DAY_NUMBER = -(2 ** 30);
 
@@ -24,12 +25,18 @@ export class DateColumn {
 /** Holds Latin-1 text, cut to `width` characters and terminated by NUL if shorter. An unset row is empty. */
 export class TextColumn {
   private readonly bytes: Uint8Array;
+  private readonly view: DataView;
 
   constructor(
     capacity: number,
     private readonly width: number,
   ) {
     this.bytes = new Uint8Array(capacity * width);
+    this.view = new DataView(this.bytes.buffer);
+  }
+
+  isEmpty(rowIndex: number): boolean {
+    return this.bytes[rowIndex * this.width] === 0;
   }
 
   get(rowIndex: number): string {
@@ -38,6 +45,13 @@ export class TextColumn {
     for (let offset = rowIndex * width; text.length < width && bytes[offset] !== 0; offset++)
       text += String.fromCharCode(bytes[offset]!);
     return text;
+  }
+
+  writeText(rowIndex: number, sink: TextSink): void {
+    const start = rowIndex * this.width;
+    let end = start;
+    while (end < start + this.width && this.bytes[end] !== 0) end++;
+    sink.writeLatin1(this.view, start, end);
   }
 
   set(rowIndex: number, text: string): void {

@@ -1,10 +1,29 @@
 import { buildCityKey, buildNameKeys } from '../../licenses/searchKeys';
 import type { ArchiveReader } from '../archive/ArchiveReader';
+import type { FccRecord } from '../archive/FccRecord';
 import type { IngestSession } from '../runIngestSession';
 import type { CopyEncoder } from '../staging/CopyEncoder';
 import { copyIntoStaging } from '../staging/copyIntoStaging';
-import type { LicenseGrant } from './LicenseJoin';
-import { readLicenses, type LicenseHolder } from './readLicenses';
+import type { LicenseJoin } from './LicenseJoin';
+import { readLicenses } from './readLicenses';
+
+const EN = {
+  entityName: 8,
+  firstName: 9,
+  middleInitial: 10,
+  lastName: 11,
+  nameSuffix: 12,
+  street: 16,
+  city: 17,
+  state: 18,
+  zip: 19,
+  poBox: 20,
+  attentionLine: 21,
+  frn: 23,
+  applicantType: 24,
+};
+const STATE_LENGTH = 2;
+const ZIP_LENGTH = 5;
 
 const FILTER_COLUMNS = ['id', 'oper_class', 'state', 'zip', 'city_key'];
 const NAME_COLUMNS = [...FILTER_COLUMNS, 'name_key', 'shared_prefix_length'];
@@ -15,72 +34,92 @@ const LICENSE_COLUMNS = [
   ...['name', 'applicant_type', 'street', 'po_box', 'attention_line', 'city', 'frn'],
 ];
 
+interface FilterValues {
+  id: number;
+  operClass: string;
+  state: string;
+  zip: string;
+  cityKey: string;
+}
+
+/** Builds "Last Suffix, First M", the form that `entity_name` has for a person. */
+function composeName(entity: FccRecord): string {
+  return [
+    `${entity.getText(EN.lastName)} ${entity.getText(EN.nameSuffix)}`.trim(),
+    `${entity.getText(EN.firstName)} ${entity.getText(EN.middleInitial)}`.trim(),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 function encodeFilterColumns(
   encoder: CopyEncoder,
-  grant: LicenseGrant,
-  holder: LicenseHolder,
-  cityKey: string,
+  { id, operClass, state, zip, cityKey }: FilterValues,
 ): void {
-  encoder.writeInteger(grant.id);
-  encoder.writeText(grant.operClass);
-  encoder.writeText(holder.state);
-  encoder.writeText(holder.zip);
+  encoder.writeInteger(id);
+  encoder.writeText(operClass);
+  encoder.writeText(state);
+  encoder.writeText(zip);
   encoder.writeText(cityKey);
 }
 
-function encodeLicense(
-  encoder: CopyEncoder,
-  grant: LicenseGrant,
-  holder: LicenseHolder,
-  cityKey: string,
-): void {
-  encoder.startRow(LICENSE_COLUMNS.length);
-  encodeFilterColumns(encoder, grant, holder, cityKey);
-  encoder.writeInteger(grant.grantDate);
-  encoder.writeInteger(grant.expiryDate);
-  encoder.writeInteger(grant.cancellationDate);
-  encoder.writeInteger(grant.lastActionDate);
-  encoder.writeText(grant.status);
-  encoder.writeText(grant.callsign);
-  encoder.writeText(grant.previousCallsign);
-  encoder.writeText(grant.trustee?.callsign ?? '');
-  encoder.writeText(grant.trustee?.name ?? '');
-  encoder.writeText(holder.name);
-  encoder.writeText(holder.applicantType);
-  encoder.writeText(holder.street);
-  encoder.writeText(holder.poBox);
-  encoder.writeText(holder.attentionLine);
-  encoder.writeText(holder.city);
-  encoder.writeText(holder.frn);
+function encodeJoinColumns(encoder: CopyEncoder, { columns, trustees }: LicenseJoin, rowIndex: number): void {
+  encoder.writeInteger(columns.grantDate.get(rowIndex));
+  encoder.writeInteger(columns.expiryDate.get(rowIndex));
+  encoder.writeInteger(columns.cancellationDate.get(rowIndex));
+  encoder.writeInteger(columns.lastActionDate.get(rowIndex));
+  columns.status.writeText(rowIndex, encoder);
+  columns.callsign.writeText(rowIndex, encoder);
+  columns.previousCallsign.writeText(rowIndex, encoder);
+  const trustee = trustees.get(rowIndex);
+  encoder.writeText(trustee?.callsign ?? '');
+  encoder.writeText(trustee?.name ?? '');
 }
 
-function encodeNames(
-  encoder: CopyEncoder,
-  grant: LicenseGrant,
-  holder: LicenseHolder,
-  cityKey: string,
-): void {
-  for (const { key, sharedPrefixLength } of buildNameKeys(holder.name)) {
-    encoder.startRow(NAME_COLUMNS.length);
-    encodeFilterColumns(encoder, grant, holder, cityKey);
-    encoder.writeText(key);
-    encoder.writeInteger(sharedPrefixLength);
-  }
+function encodeEntityColumns(encoder: CopyEncoder, entity: FccRecord): void {
+  if (entity.isEmpty(EN.entityName)) encoder.writeText(composeName(entity));
+  else entity.writeText(EN.entityName, encoder);
+  entity.writeText(EN.applicantType, encoder);
+  entity.writeText(EN.street, encoder);
+  entity.writeText(EN.poBox, encoder);
+  entity.writeText(EN.attentionLine, encoder);
+  entity.writeText(EN.city, encoder);
+  entity.writeText(EN.frn, encoder);
+}
+
+function createLicenseEncoder(licenses: CopyEncoder, names: CopyEncoder) {
+  return (join: LicenseJoin, rowIndex: number, entity: FccRecord): void => {
+    const { columns } = join;
+    const isSearchable = columns.status.get(rowIndex) === 'A' && !columns.callsign.isEmpty(rowIndex);
+    const filterValues = {
+      id: columns.id.get(rowIndex),
+      operClass: columns.operClass.get(rowIndex),
+      state: entity.getCode(EN.state).slice(0, STATE_LENGTH),
+      zip: entity.getText(EN.zip).slice(0, ZIP_LENGTH),
+      cityKey: isSearchable ? buildCityKey(entity.getText(EN.city)) : '',
+    };
+    licenses.startRow(LICENSE_COLUMNS.length);
+    encodeFilterColumns(licenses, filterValues);
+    encodeJoinColumns(licenses, join, rowIndex);
+    encodeEntityColumns(licenses, entity);
+    if (!isSearchable) return;
+    for (const { key, sharedPrefixLength } of buildNameKeys(
+      entity.getText(EN.entityName) || composeName(entity),
+    )) {
+      names.startRow(NAME_COLUMNS.length);
+      encodeFilterColumns(names, filterValues);
+      names.writeText(key);
+      names.writeInteger(sharedPrefixLength);
+    }
+  };
 }
 
 /** Fills the staging `licenses` and `license_names` in one pass, on a connection each. Returns the license count. */
 export function copyLicenses(session: IngestSession, reader: ArchiveReader): Promise<number> {
   return copyIntoStaging(session, 'licenses', LICENSE_COLUMNS, (licenses) =>
     copyIntoStaging(session, 'license_names', NAME_COLUMNS, (names) =>
-      readLicenses(
-        reader,
-        (grant, holder) => {
-          const isSearchable = grant.status === 'A' && grant.callsign !== '';
-          const cityKey = isSearchable ? buildCityKey(holder.city) : '';
-          encodeLicense(licenses.encoder, grant, holder, cityKey);
-          if (isSearchable) encodeNames(names.encoder, grant, holder, cityKey);
-        },
-        () => Promise.all([licenses.flush(), names.flush()]),
+      readLicenses(reader, createLicenseEncoder(licenses.encoder, names.encoder), () =>
+        Promise.all([licenses.flush(), names.flush()]),
       ),
     ),
   );

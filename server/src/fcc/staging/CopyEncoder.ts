@@ -1,12 +1,15 @@
+import type { TextSink } from '../archive/FccRecord';
+
 /** The signature, the flags and the length of the header extension. */
 const HEADER = 'PGCOPY\n\xff\r\n\0\0\0\0\0\0\0\0\0';
 const NULL_LENGTH = -1;
 const END_OF_DATA = -1;
 const MAX_ASCII_CODE = 0x7f;
+const NON_ASCII_BITS = 0x80808080;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** Encodes rows in the binary format of PostgreSQL's COPY, which needs no escaping and no parsing of dates. */
-export class CopyEncoder {
+export class CopyEncoder implements TextSink {
   private buffer = Buffer.alloc(2 ** 16);
   private view = new DataView(this.buffer.buffer);
   private length = this.buffer.write(HEADER, 'latin1');
@@ -39,6 +42,31 @@ export class CopyEncoder {
     const byteCount = codeBits > MAX_ASCII_CODE ? buffer.write(text, start) : text.length;
     this.view.setInt32(this.length, byteCount);
     this.length = start + byteCount;
+  }
+
+  writeLatin1(source: DataView, start: number, end: number): void {
+    const byteCount = end - start;
+    this.reserveBytes(4 + byteCount);
+    const { view } = this;
+    const targetStart = this.length + 4;
+    let codeBits = 0;
+    let index = 0;
+    for (; index + 4 <= byteCount; index += 4) {
+      const codes = source.getInt32(start + index, true);
+      view.setInt32(targetStart + index, codes, true);
+      codeBits |= codes;
+    }
+    for (; index < byteCount; index++) {
+      const code = source.getUint8(start + index);
+      view.setUint8(targetStart + index, code);
+      codeBits |= code;
+    }
+    if (codeBits & NON_ASCII_BITS) {
+      this.writeText(Buffer.from(source.buffer, source.byteOffset + start, byteCount).toString('latin1'));
+      return;
+    }
+    view.setInt32(this.length, byteCount);
+    this.length = targetStart + byteCount;
   }
 
   writeTrailer(): void {

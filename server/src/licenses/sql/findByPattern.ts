@@ -8,6 +8,11 @@ import { findByCallsigns } from './findByCallsigns';
  */
 const STEM_MARGIN = 8;
 
+interface StemRow {
+  stem: string;
+  endings: string;
+}
+
 /** Lists the ways in which `pattern` can match a text as [all but the last character, the last character]. */
 function splitLastCharacter(pattern: string): [string, string][] {
   if (pattern === '') return [];
@@ -19,25 +24,36 @@ function toLikePattern(pattern: string): string {
   return pattern.replaceAll('*', '%').replaceAll('?', '_');
 }
 
+function listFirstMatches(sortedRows: StemRow[], pattern: string, limit: number): string[] {
+  const expression = compileCallsignPattern(pattern);
+  let matches: string[] = [];
+  for (const { stem, endings } of sortedRows) {
+    if (matches.length === limit && stem > matches[limit - 1]!) break;
+    const callsigns = endings
+      .trim()
+      .split(' ')
+      .map((ending) => stem + ending);
+    matches = [...new Set([...matches, ...callsigns.filter((callsign) => expression.test(callsign))])]
+      .sort()
+      .slice(0, limit);
+  }
+  return matches;
+}
+
 /**
- * Scans `callsign_stems`, which has a twentieth of the rows of the active licenses, so a leading wildcard needs
+ * Scans `callsign_stems`, which has about one row for every 70 active licenses, so a leading wildcard needs
  * no index of its own. Each stem that the query returns has at least one matching callsign.
  */
 export async function findByPattern(pool: Pool, pattern: string, limit: number): Promise<LicenseSummary[]> {
   const alternatives = splitLastCharacter(pattern).flatMap(([rest, last]) =>
-    splitLastCharacter(rest).map(([stem, secondLast]) => [stem, `* ${secondLast}${last} *`]),
+    splitLastCharacter(rest).map(([stem, secondLast]) => [stem, `*${secondLast}${last} *`]),
   );
   const conditions = alternatives.map(
     (_, index) => `(stem LIKE $${2 * index + 1} AND endings LIKE $${2 * index + 2})`,
   );
-  const { rows } = await pool.query<{ stem: string; endings: string }>(
+  const { rows } = await pool.query<StemRow>(
     `SELECT stem, endings FROM callsign_stems WHERE ${conditions.join(' OR ')} ORDER BY stem LIMIT ${limit + STEM_MARGIN}`,
     alternatives.flat().map(toLikePattern),
   );
-  const expression = compileCallsignPattern(pattern);
-  const callsigns = new Set<string>();
-  for (const { stem, endings } of rows)
-    for (const ending of endings.trim().split(' '))
-      if (expression.test(stem + ending)) callsigns.add(stem + ending);
-  return findByCallsigns(pool, [...callsigns].sort().slice(0, limit), limit);
+  return findByCallsigns(pool, listFirstMatches(rows, pattern, limit), limit);
 }
