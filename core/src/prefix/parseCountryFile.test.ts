@@ -15,6 +15,11 @@ test('a byte order mark, other line endings, blank lines and padding change noth
   expect(parseCountryFile(text)).toEqual(COUNTRY_TABLE_DATA);
 });
 
+test('typographic spaces and apostrophes in names change nothing', () => {
+  const text = COUNTRY_FILE.replace("Cote d'Ivoire", 'Cote\u00A0d’Ivoire');
+  expect(parseCountryFile(text)).toEqual(COUNTRY_TABLE_DATA);
+});
+
 test('the version entries give the release date and are not stations', () => {
   const table = createCountryTable(parseCountryFile(renderCountryFile('2027-01-05')));
   expect(table.releaseDate).toBe('2027-01-05');
@@ -54,6 +59,7 @@ test.each([
   ['an impossible release date', renderCountryFile('2027-02-30'), /release date/],
   ['a zone out of range', COUNTRY_FILE.replace('(3)', '(41)'), /CQ zone must be an integer from 1 to 40/],
   ['an unknown continent', COUNTRY_FILE.replace(',EU,', ',XX,'), /line 1: continent "XX"/],
+  ['a control character in a name', COUNTRY_FILE.replace('Monaco', 'Monaco\0'), /line 3: name must be/],
   ['an empty latitude', COUNTRY_FILE.replace(',41.9,', ',,'), /line 1: latitude/],
   ['a malformed entry', COUNTRY_FILE.replace('1A;', '1A#;'), /line 1: entry "1A#"/],
   [

@@ -22,6 +22,8 @@ export interface CountryRow {
 }
 
 const COLUMN_COUNT = 10;
+/** Excludes control characters, the double quote and the replacement character of a wrong encoding. */
+const ENTITY_NAME = /^[ !#-~\u00A1-\uFFFC]{1,60}$/;
 const ENTRY = /^(=?)([A-Z0-9/]{1,20})(?:\((\d+)\))?(?:\[(\d+)\])?$/;
 
 function parseInteger(name: string, text: string, maximum: number): number {
@@ -57,11 +59,13 @@ export function parseCountryRow(line: string): CountryRow {
     throw new Error(`expected ${COLUMN_COUNT} comma-separated columns, but found ${columns.length}`);
   }
   const getColumn = (index: number) => columns[index]!.trim();
-  const name = getColumn(1);
+  const name = getColumn(1).normalize('NFKC').replace(/[‘’]/g, "'").replace(/[–—]/g, '-');
   const continent = getColumn(3);
   const entryList = getColumn(9);
-  if (!/^[^"\uFFFD]{1,60}$/.test(name)) {
-    throw new Error(`name must be 1 to 60 unquoted UTF-8 characters, but is "${name.slice(0, 80)}"`);
+  if (!ENTITY_NAME.test(name)) {
+    throw new Error(
+      `name must be 1 to 60 printable characters without quotes, but is "${name.slice(0, 80)}"`,
+    );
   }
   if (!Object.keys(CONTINENT_NAMES).includes(continent))
     throw new Error(`continent "${continent}" is unknown`);

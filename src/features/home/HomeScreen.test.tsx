@@ -130,12 +130,12 @@ describe('prefix answer', () => {
     );
   });
 
-  test('reads the stored country table on the first keystroke, not at launch', async () => {
+  test('reads the stored country table when the field gets the focus, not at launch', async () => {
     const platform = createTestPlatform();
     const getString = jest.spyOn(platform.storage, 'getString');
     await renderHome(platform);
     expect(getString).not.toHaveBeenCalledWith(expect.stringContaining('countryTable'));
-    typeText('G');
+    fireEvent(getField(), 'focus');
     expect(getString).toHaveBeenCalledWith(expect.stringContaining('countryTable'));
   });
 });

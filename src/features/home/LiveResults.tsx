@@ -6,7 +6,7 @@ import {
   validateCallsignPattern,
   type LookupMode,
 } from '@callsign-lookup/core';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Button } from '../../ui/Button';
 import { AccentProvider } from '../../ui/tone';
 import { PatternMatches } from './PatternMatches';
@@ -23,8 +23,7 @@ interface LiveResultsProps {
   onLookUp: (callsign: string) => void;
 }
 
-/** What the field's text leads to before it is submitted: suggestions, wildcard matches or the other VFO. */
-export const LiveResults = memo(function LiveResults({
+const ResultsForText = memo(function ResultsForText({
   text,
   mode,
   onModeChange,
@@ -53,3 +52,11 @@ export const LiveResults = memo(function LiveResults({
   const prefix = normalizeCallsignText(text);
   return SUGGESTION_PREFIX.test(prefix) ? <Suggestions prefix={prefix} onSelect={onLookUp} /> : null;
 });
+
+/**
+ * What the field's text leads to before it is submitted: suggestions, wildcard matches or the other VFO. It renders
+ * after the frame that shows the keystroke and its prefix answer.
+ */
+export function LiveResults({ text, ...props }: LiveResultsProps) {
+  return <ResultsForText text={useDeferredValue(text)} {...props} />;
+}

@@ -1,11 +1,8 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import X from 'lucide-react-native/icons/x';
-import { useRef, type ComponentRef } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ComponentRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { CallsignField } from '../../ui/CallsignField';
-import { IconButton } from '../../ui/IconButton';
-import { BORDER_RADIUS, spacing } from '../../ui/tokens';
 import { useToneColor } from '../../ui/tone';
+import { FieldButtons } from './FieldButtons';
 
 /** A longer text gets a smaller font, so that a compound callsign stays in view on a narrow phone. */
 function selectTextVariant(textLength: number) {
@@ -18,7 +15,7 @@ interface LookupFieldProps {
   text: string;
   error: string | null;
   onChangeText: (text: string) => void;
-  onSubmit: () => void;
+  onSubmit: (text: string) => void;
   onFocusChange: (isFocused: boolean) => void;
 }
 
@@ -26,10 +23,16 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const accentColor = useToneColor('accent');
 
-  function clearText() {
+  const textRef = useRef(text);
+  useLayoutEffect(() => {
+    textRef.current = text;
+  }, [text]);
+
+  const submitText = useCallback(() => onSubmit(textRef.current), [onSubmit]);
+  const clearText = useCallback(() => {
     onChangeText('');
     inputRef.current?.focus();
-  }
+  }, [onChangeText]);
 
   return (
     <CallsignField
@@ -44,26 +47,12 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
       onChangeText={onChangeText}
       // The keyboard stays open after a rejected submission, so that the text can be corrected.
       submitBehavior="submit"
-      onSubmitEditing={onSubmit}
+      onSubmitEditing={submitText}
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
-      accessory={
-        <>
-          {text !== '' && <IconButton icon={X} label="Clear" tone="secondary" onPress={clearText} />}
-          <IconButton
-            icon={ArrowRight}
-            label="Look up"
-            tone="onAccent"
-            style={[styles.submitButton, { backgroundColor: accentColor }]}
-            onPress={onSubmit}
-          />
-        </>
-      }
+      accessory={<FieldButtons hasText={text !== ''} onClear={clearText} onSubmit={submitText} />}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  input: { minHeight: 60, paddingRight: 0, paddingVertical: 0 },
-  submitButton: { marginRight: spacing.sm, borderRadius: BORDER_RADIUS },
-});
+const styles = StyleSheet.create({ input: { minHeight: 60, paddingRight: 0, paddingVertical: 0 } });

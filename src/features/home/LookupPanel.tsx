@@ -4,23 +4,19 @@ import {
   validateCallsignPattern,
   type LookupMode,
 } from '@callsign-lookup/core';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDeviceStore, useSetting } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { BORDER_RADIUS, colors, spacing } from '../../ui/tokens';
 import { AccentProvider } from '../../ui/tone';
+import { preloadCountryTable } from '../prefix/countryTableDocument';
 import { useAppNavigation } from '../routes';
 import { InputCorrections } from './InputCorrections';
 import { LiveResults } from './LiveResults';
 import { LookupField } from './LookupField';
 import { PrefixReadout } from './PrefixReadout';
-
-const VFO_OPTIONS = [
-  { value: 'US', label: 'VFO A (US)' },
-  { value: 'DX', label: 'VFO B (DX)' },
-] as const;
+import { VfoControl } from './VfoControl';
 
 const HINTS: Record<LookupMode, string> = {
   US: 'Missed part of a call? Use ? for one character, * for several: K1?BC',
@@ -30,12 +26,10 @@ const HINTS: Record<LookupMode, string> = {
 /** Holds the typed text, so that a keystroke renders nothing else on Home. */
 export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: boolean) => void }) {
   const navigation = useAppNavigation();
-  const { settings } = useDeviceStore();
+  const { settings, documents } = useDeviceStore();
   const mode = useSetting('lastVfo');
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
-  // Rows render after the frame that shows the keystroke and its prefix answer.
-  const deferredText = useDeferredValue(text);
 
   const selectMode = useCallback(
     (lastVfo: LookupMode) => {
@@ -59,13 +53,21 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
     [changeText, navigation, settings],
   );
 
-  function submitText() {
-    const isPattern = mode === 'US' && isCallsignPattern(text);
-    const validation = isPattern ? validateCallsignPattern(text) : validateCallsignInput(text);
-    if (!validation.isValid) setError(validation.message);
-    else if ('parsed' in validation) lookUpCallsign(validation.parsed.callsign);
-    else Keyboard.dismiss();
+  function changeFocus(isFocused: boolean) {
+    if (isFocused) preloadCountryTable(documents);
+    onFocusChange(isFocused);
   }
+
+  const submitText = useCallback(
+    (submittedText: string) => {
+      const isPattern = mode === 'US' && isCallsignPattern(submittedText);
+      const validation = (isPattern ? validateCallsignPattern : validateCallsignInput)(submittedText);
+      if (!validation.isValid) setError(validation.message);
+      else if ('parsed' in validation) lookUpCallsign(validation.parsed.callsign);
+      else Keyboard.dismiss();
+    },
+    [lookUpCallsign, mode],
+  );
 
   const hint = (
     <AppText variant="small" tone="muted">
@@ -75,14 +77,14 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
   return (
     <AccentProvider mode={mode}>
       <View style={styles.panel}>
-        <SegmentedControl label="Lookup mode" options={VFO_OPTIONS} value={mode} onChange={selectMode} />
+        <VfoControl value={mode} onChange={selectMode} />
         <View style={error === null && styles.display}>
           <LookupField
             text={text}
             error={error}
             onChangeText={changeText}
             onSubmit={submitText}
-            onFocusChange={onFocusChange}
+            onFocusChange={changeFocus}
           />
           {error === null && !isCallsignPattern(text) && (
             <View style={styles.readout}>
@@ -91,7 +93,7 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
           )}
         </View>
         {error !== null && <InputCorrections text={text} onSelect={lookUpCallsign} />}
-        <LiveResults text={deferredText} mode={mode} onModeChange={selectMode} onLookUp={lookUpCallsign} />
+        <LiveResults text={text} mode={mode} onModeChange={selectMode} onLookUp={lookUpCallsign} />
       </View>
     </AccentProvider>
   );
