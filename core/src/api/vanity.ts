@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendarDate';
 import { operatorClassSchema } from '../records/operatorClass';
 import { ASSIGNMENT_STATES } from '../vanity/assignment';
-import { MAX_VANITY_CALLSIGN_COUNT, validateVanityPattern } from '../vanity/vanityPattern';
+import { MAX_VANITY_CALLSIGN_COUNT } from '../vanity/vanityPattern';
 
 export const VANITY_PAGE_SIZE = 50;
 export const VANITY_SORT_KEYS = ['callsign', 'date', 'morseWeight'] as const;
@@ -11,19 +11,10 @@ const MAX_PATTERN_LENGTH = 40;
 
 const assignmentStateSchema = z.enum(ASSIGNMENT_STATES);
 
-const patternSchema = z
-  .string()
-  .max(MAX_PATTERN_LENGTH)
-  .transform((text, context) => {
-    const validation = validateVanityPattern(text);
-    if (validation.isValid) return validation.pattern;
-    context.addIssue(validation.message);
-    return z.NEVER;
-  });
-
 /** The parameters of `GET /vanity/search`. */
 export const vanitySearchQuerySchema = z.object({
-  pattern: patternSchema,
+  /** Text for `validateVanityPattern`. */
+  pattern: z.string().max(MAX_PATTERN_LENGTH),
   state: assignmentStateSchema.optional(),
   /** The applicant's class, not the holder's. */
   operClass: operatorClassSchema.optional(),

@@ -16,13 +16,14 @@ const MAX_SUFFIX_LENGTH = 3;
 
 /** Lists, in ascending order, the strings that fit `mask` and take each character from its alphabet. */
 function expandMask(mask: string, alphabets: readonly string[]): string[] {
-  return alphabets.reduce(
-    (heads, alphabet, index) => {
-      const characters = Array.from(alphabet).filter((character) => [character, '?'].includes(mask[index]!));
-      return heads.flatMap((head) => characters.map((character) => head + character));
-    },
-    [''],
-  );
+  let heads = [''];
+  alphabets.forEach((alphabet, index) => {
+    const characters = Array.from(alphabet).filter((character) => [character, '?'].includes(mask[index]!));
+    const longerHeads: string[] = [];
+    for (const head of heads) for (const character of characters) longerHeads.push(head + character);
+    heads = longerHeads;
+  });
+  return heads;
 }
 
 /**
@@ -52,8 +53,4 @@ export function matchBlocks(mask: string): BlockMatch[] {
       return suffixes.length > 0 ? { ...block, stem, suffixes } : [];
     });
   });
-}
-
-export function countCallsigns(blocks: readonly BlockMatch[]): number {
-  return blocks.reduce((count, { suffixes }) => count + suffixes.length, 0);
 }

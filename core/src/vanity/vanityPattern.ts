@@ -1,11 +1,11 @@
 import { normalizeCallsignText } from '../callsign/normalizeCallsignText';
 import type { OperatorClass } from '../records/operatorClass';
 import { listEligibleClasses } from './classifyCallsign';
-import { countCallsigns, matchBlocks, type BlockMatch } from './matchBlocks';
+import { matchBlocks, type BlockMatch } from './matchBlocks';
 
 export const MAX_VANITY_CALLSIGN_COUNT = 50_000;
 
-export interface VanityPattern {
+interface VanityPattern {
   /** The normalized input, which parses to the same pattern. */
   text: string;
   blocks: BlockMatch[];
@@ -31,20 +31,22 @@ function createRefusal(message: string, narrowerPatterns: string[] = []): Vanity
   return { isValid: false, message, narrowerPatterns };
 }
 
-/** Fills in the fewest leading characters of `mask` that bring it within the limit. */
-function listNarrowerPatterns(mask: string, blocks: readonly BlockMatch[]): string[] {
-  const stems = blocks.flatMap(({ stem, suffixes }) =>
-    (stem + suffixes[0]!).length === mask.length ? stem : [],
-  );
-  const allBlocks = matchBlocks(mask);
+/** Fills in the fewest leading characters of `mask`, taken from `stems`, that bring it within the limit. */
+function listNarrowerPatterns(
+  mask: string,
+  maskBlocks: readonly BlockMatch[],
+  stems: readonly string[],
+): string[] {
   for (const headLength of [1, 2, 3]) {
-    const heads = [...new Set(stems.map((stem) => stem.slice(0, headLength)))].filter(
-      (head) =>
-        countCallsigns(allBlocks.filter(({ stem }) => stem.startsWith(head))) <= MAX_VANITY_CALLSIGN_COUNT,
-    );
-    if (heads.length > 0) {
-      return heads.slice(0, MAX_NARROWER_PATTERN_COUNT).map((head) => head + mask.slice(head.length));
+    const countsByHead = new Map<string, number>();
+    for (const { stem, suffixes } of maskBlocks) {
+      const head = stem.slice(0, headLength);
+      countsByHead.set(head, (countsByHead.get(head) ?? 0) + suffixes.length);
     }
+    const heads = [...new Set(stems.map((stem) => stem.slice(0, headLength)))].filter(
+      (head) => countsByHead.get(head)! <= MAX_VANITY_CALLSIGN_COUNT,
+    );
+    if (heads.length > 0) return heads.map((head) => head + mask.slice(head.length));
   }
   return [];
 }
@@ -54,12 +56,16 @@ function validateMasks(
   masks: readonly string[],
   isBlockIncluded: (block: BlockMatch) => boolean = () => true,
 ): VanityPatternValidation {
-  const blocks = masks.flatMap(matchBlocks).filter(isBlockIncluded);
-  const callsignCount = countCallsigns(blocks);
+  const blocksByMask = masks.map(matchBlocks);
+  const blocks = blocksByMask.flat().filter(isBlockIncluded);
+  const callsignCount = blocks.reduce((count, { suffixes }) => count + suffixes.length, 0);
   if (callsignCount === 0) return createRefusal('The FCC assigns no vanity call that fits this pattern');
   if (callsignCount <= MAX_VANITY_CALLSIGN_COUNT) return { isValid: true, pattern: { text, blocks } };
-  const narrowerPatterns = masks
-    .flatMap((mask) => listNarrowerPatterns(mask, blocks))
+  const narrowerPatterns = blocksByMask
+    .flatMap((maskBlocks, index) => {
+      const stems = maskBlocks.filter(isBlockIncluded).map(({ stem }) => stem);
+      return listNarrowerPatterns(masks[index]!, maskBlocks, stems);
+    })
     .slice(0, MAX_NARROWER_PATTERN_COUNT);
   return createRefusal(
     `That covers ${formatCount(callsignCount)} calls, and the limit is ${formatCount(MAX_VANITY_CALLSIGN_COUNT)}. ` +
@@ -104,8 +110,10 @@ export function listPatternCallsigns(
   { blocks }: VanityPattern,
   operClass: OperatorClass = 'Extra',
 ): string[] {
-  return blocks
-    .filter(({ group }) => listEligibleClasses(group).includes(operClass))
-    .flatMap(({ stem, suffixes }) => suffixes.map((suffix) => stem + suffix))
-    .sort();
+  const callsigns: string[] = [];
+  for (const { group, stem, suffixes } of blocks) {
+    if (listEligibleClasses(group).includes(operClass))
+      for (const suffix of suffixes) callsigns.push(stem + suffix);
+  }
+  return callsigns.sort();
 }

@@ -4,14 +4,17 @@ import { findArchiveTime } from '../fcc/ingestLog';
 import { CURRENT_LICENSE_ORDER, formatDateColumn } from '../licenses/sql/fragments';
 import type { RequestCount, VanityRepository } from './VanityRepository';
 
-/** Reads only columns of the index `licenses_callsign`. */
+/**
+ * Reads only columns of the index `licenses_callsign`. The subquery hides the length of the array from the planner,
+ * which otherwise chooses a sequential scan, several times slower, for thousands of callsigns.
+ */
 const FIND_CURRENT_LICENSES = `
   SELECT DISTINCT ON (callsign) callsign, status,
     ${formatDateColumn('expiry_date')} AS "expiryDate",
     ${formatDateColumn('cancellation_date')} AS "cancellationDate",
     ${formatDateColumn('last_action_date')} AS "lastActionDate"
   FROM licenses
-  WHERE callsign = ANY (string_to_array($1, ' '))
+  WHERE callsign = ANY (ARRAY(SELECT unnest(string_to_array($1, ' '))))
   ORDER BY callsign, ${CURRENT_LICENSE_ORDER}`;
 
 const COUNT_PENDING_REQUESTS = `

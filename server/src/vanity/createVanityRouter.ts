@@ -1,5 +1,7 @@
 import {
+  listPatternCallsigns,
   toFccDate,
+  validateVanityPattern,
   vanitySearchQuerySchema,
   type VanityApplicationsResponse,
   type VanitySearchResponse,
@@ -11,18 +13,21 @@ import { parseRequest } from '../http/parseRequest';
 import { searchCallsigns } from './searchCallsigns';
 import type { VanityRepository } from './VanityRepository';
 
-/** Before its first ingest each route is a 503: an empty table would report every callsign as unclaimed. */
+/** Before its first ingest each route is a 503: an empty table would report every callsign as not in the records. */
 export function createVanityRouter(repository: VanityRepository, getTime: () => number = Date.now): Router {
   return Router()
     .get('/vanity/search', async (request, response) => {
       const query = parseRequest(vanitySearchQuerySchema, request.query);
+      const validation = validateVanityPattern(query.pattern);
+      if (!validation.isValid) throw new ApiError('invalid_request', `pattern: ${validation.message}`);
+      const callsigns = listPatternCallsigns(validation.pattern, query.operClass);
       const [licensesTime, applicationsTime] = await Promise.all([
         repository.findArchiveTime('licenses'),
         repository.findArchiveTime('applications'),
       ]);
       if (!licensesTime) throw new ApiError('unavailable', 'no FCC license archive is loaded');
       response.json({
-        ...(await searchCallsigns(repository, query, toFccDate(getTime()))),
+        ...(await searchCallsigns(repository, callsigns, query, toFccDate(getTime()))),
         updatedAt: licensesTime.toISOString(),
         applicationsUpdatedAt: applicationsTime?.toISOString() ?? null,
       } satisfies VanitySearchResponse);

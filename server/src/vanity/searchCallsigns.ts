@@ -2,7 +2,6 @@ import {
   computeAssignmentState,
   computeMorseWeight,
   estimateReassignmentDate,
-  listPatternCallsigns,
   VANITY_PAGE_SIZE,
   type CalendarDate,
   type VanityCallsign,
@@ -24,13 +23,13 @@ function sortByKey(callsigns: readonly string[], getKey: (callsign: string) => s
     .map(({ callsign }) => callsign);
 }
 
-/** Returns one page of the assignable callsigns of `query.pattern`. Equal sort keys keep callsign order. */
+/** Filters, sorts and pages `callsigns`, which are in ascending order. Equal sort keys keep that order. */
 export async function searchCallsigns(
   repository: VanityRepository,
-  { pattern, operClass, state: stateFilter, sort, page }: VanitySearchQuery,
+  callsigns: readonly string[],
+  { state: stateFilter, sort, page }: VanitySearchQuery,
   today: CalendarDate,
 ): Promise<SearchPage> {
-  const callsigns = listPatternCallsigns(pattern, operClass);
   const currentLicenses = await repository.findCurrentLicenses(callsigns);
   const getReassignmentDate = (callsign: string) => {
     const license = currentLicenses.get(callsign);

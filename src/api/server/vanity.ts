@@ -9,7 +9,7 @@ import { requestServer } from './requestServer';
 
 export function fetchVanityCallsigns(
   serverUrl: string,
-  query: Omit<VanitySearchQuery, 'pattern'> & { pattern: string },
+  query: VanitySearchQuery,
   signal: AbortSignal,
 ): Promise<VanitySearchResponse> {
   return requestServer(serverUrl, {
