@@ -16,16 +16,16 @@ import { formatDataDate } from './vanityMessages';
 const NO_DATES_NOTE =
   'No dates on record apply. The FCC also withholds calls for reasons that its data does not show.';
 const WAITING_PERIOD_NOTE =
-  'The FCC holds a call for two years after its license ends. A former holder or a close relative of a deceased holder can be exempt.';
+  'The FCC holds a call for two years after its license ends, and for at least 30 days after it records a cancellation. A former holder or a close relative of a deceased holder can be exempt.';
 
 function describeTerm(expiryDate: CalendarDate | null, today: CalendarDate): string {
   if (expiryDate === null) return 'The FCC lists the license without an expiry date.';
   const formattedDate = formatCalendarDate(expiryDate);
   switch (computeTermPhase(expiryDate, today)) {
     case 'current':
-      return `The license runs until ${formattedDate}.`;
+      return `The FCC lists an active license until ${formattedDate}.`;
     case 'renewalWindow':
-      return `The license runs until ${formattedDate} and is in its 90-day renewal window.`;
+      return `The FCC lists an active license until ${formattedDate}. It is in its 90-day renewal window.`;
     case 'gracePeriod':
       return `Expired ${formattedDate}. In its grace period until ${formatCalendarDate(computeGracePeriodEnd(expiryDate))}: the holder can still renew.`;
     case 'lapsed':

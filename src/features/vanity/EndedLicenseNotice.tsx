@@ -4,7 +4,9 @@ import { LinkRow } from '../../ui/LinkRow';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useAppNavigation } from '../routes';
 import { HolderEntry } from './HolderEntry';
+import { LicenseTermBadge } from './LicenseTermBadge';
 import { useLicenseHistory } from './queries';
+import { useFccDate } from './useFccDate';
 
 const TITLE = 'This call has an ended license';
 
@@ -12,12 +14,17 @@ const TITLE = 'This call has an ended license';
 export function EndedLicenseNotice({ callsign }: { callsign: string }) {
   const navigation = useAppNavigation();
   const lastLicense = useLicenseHistory(callsign).data?.licenses[0];
-  const hasEndedLicense = lastLicense !== undefined && hasLicenseEnded(lastLicense.status);
+  const today = useFccDate();
+  // The FCC keeps an expired license active during its grace period, when the license service may omit it.
+  const hasEndedLicense =
+    lastLicense !== undefined &&
+    (hasLicenseEnded(lastLicense.status) || (lastLicense.expiryDate ?? today) < today);
   useAnnouncement(hasEndedLicense ? TITLE : null);
   if (!hasEndedLicense) return null;
   return (
     <Card title={TITLE}>
       <HolderEntry license={lastLicense} />
+      {!hasLicenseEnded(lastLicense.status) && <LicenseTermBadge expiryDate={lastLicense.expiryDate} />}
       <LinkRow
         title="Callsign history"
         subtitle="Every holder, dates and applications"

@@ -14,7 +14,7 @@ export function FccRecords({ callsign }: { callsign: string }) {
   const failedQueries = [history, applications].filter((query) => query.isError);
 
   // The cards appear together, so that a late one does not move the others.
-  if (history.isFetching || applications.isFetching) return <LoadingIndicator label="Reading FCC records" />;
+  if (history.isFetching || applications.isFetching) return <LoadingIndicator label="Reading FCC records…" />;
   return (
     <>
       {isOnline && failedQueries.length > 0 && (

@@ -1,43 +1,64 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../ui/Button';
+import { AppText } from '../../ui/AppText';
 import { Dialog } from '../../ui/Dialog';
 import { layout } from '../../ui/layout';
-import { SectionHeading } from '../../ui/SectionHeading';
+import { LinkRow } from '../../ui/LinkRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { formatQuantity, spellFormat } from './vanityMessages';
 
 const FORMAT_OPTIONS = ['1×2', '2×1', '2×2', '1×3', '2×3'].map((format) => ({
   value: format,
   label: format,
-  accessibleLabel: format.replace('×', ' by '),
+  accessibleLabel: spellFormat(format),
 }));
-const DIGIT_OPTIONS = Array.from('1234567890', (digit) => ({ value: `area ${digit}`, label: digit }));
-const REGION_OPTIONS = ['Alaska', 'Caribbean', 'Pacific'].map((region) => ({ value: region, label: region }));
+
+const CONTIGUOUS_AREAS = [
+  { title: 'Area 1', subtitle: 'CT, MA, ME, NH, RI, VT' },
+  { title: 'Area 2', subtitle: 'NJ, NY' },
+  { title: 'Area 3', subtitle: 'DC, DE, MD, PA' },
+  { title: 'Area 4', subtitle: 'AL, FL, GA, KY, NC, SC, TN, VA' },
+  { title: 'Area 5', subtitle: 'AR, LA, MS, NM, OK, TX' },
+  { title: 'Area 6', subtitle: 'CA' },
+  { title: 'Area 7', subtitle: 'AZ, ID, MT, NV, OR, UT, WA, WY' },
+  { title: 'Area 8', subtitle: 'MI, OH, WV' },
+  { title: 'Area 9', subtitle: 'IL, IN, WI' },
+  { title: 'Area 0', subtitle: 'CO, IA, KS, MN, MO, ND, NE, SD' },
+];
+
+/** These have only two-letter prefixes. */
+const OUTLYING_AREAS = [
+  { title: 'Alaska', subtitle: 'AK' },
+  { title: 'Caribbean', subtitle: 'PR, VI' },
+  { title: 'Pacific', subtitle: 'AS, GU, HI, MP' },
+];
 
 interface FormatDialogProps {
-  /** Receives a pattern such as "1×2 in area 4". */
+  /** Receives a pattern such as "1×2 in Area 4". */
   onSubmit: (pattern: string) => void;
   onClose: () => void;
 }
 
 export function FormatDialog({ onSubmit, onClose }: FormatDialogProps) {
   const [format, setFormat] = useState(FORMAT_OPTIONS[0]!.value);
-  const [selectedArea, setSelectedArea] = useState<string>();
-  // Alaska, the Caribbean and the Pacific have only two-letter prefixes.
-  const areaOptions = format.startsWith('2') ? [...DIGIT_OPTIONS, ...REGION_OPTIONS] : DIGIT_OPTIONS;
-  const area = (areaOptions.find(({ value }) => value === selectedArea) ?? areaOptions[0]!).value;
+  const prefixLength = Number(format[0]);
   return (
     <Dialog title="Browse by format" onClose={onClose}>
-      <View style={layout.stack}>
-        <View style={layout.tightStack}>
-          <SectionHeading title="Letters before × after the digit" />
-          <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
-        </View>
-        <View style={layout.tightStack}>
-          <SectionHeading title="Call area" />
-          <SegmentedControl label="Call area" options={areaOptions} value={area} onChange={setSelectedArea} />
-        </View>
-        <Button variant="primary" label="List calls" onPress={() => onSubmit(`${format} in ${area}`)} />
+      <View style={layout.tightStack}>
+        <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+        <AppText variant="small" tone="secondary">
+          {`${formatQuantity(prefixLength, 'letter')}, a digit and ${formatQuantity(Number(format[2]), 'letter')}, in:`}
+        </AppText>
+      </View>
+      <View style={layout.tightStack}>
+        {[...CONTIGUOUS_AREAS, ...OUTLYING_AREAS].map((area) => (
+          <LinkRow
+            key={area.title}
+            {...area}
+            disabled={prefixLength === 1 && OUTLYING_AREAS.includes(area)}
+            onPress={() => onSubmit(`${format} in ${area.title}`)}
+          />
+        ))}
       </View>
     </Dialog>
   );

@@ -1,14 +1,12 @@
-import {
-  formatCalendarDate,
-  hasLicenseEnded,
-  spellCallsign,
-  type LicenseDetail,
-} from '@callsign-lookup/core';
+import { formatCalendarDate, hasLicenseEnded, type LicenseDetail } from '@callsign-lookup/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
+import { CallsignText } from '../../ui/CallsignText';
+import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
-import { LinkRow } from '../../ui/LinkRow';
+import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation } from '../routes';
 import { describeLicenseStatus } from './describeLicenseStatus';
 
@@ -39,11 +37,16 @@ export function HolderEntry({ license }: { license: LicenseDetail }) {
         </View>
       </View>
       {successorCallsign !== null && (
-        <LinkRow
-          title={`Moved to ${successorCallsign}`}
-          aria-label={`Moved to ${spellCallsign(successorCallsign)}`}
+        <Touchable
+          style={layout.row}
           onPress={() => navigation.push('Station', { callsign: successorCallsign, mode: 'US' })}
-        />
+        >
+          <View style={[layout.wrappingRow, layout.fill]}>
+            <AppText>Moved to</AppText>
+            <CallsignText callsign={successorCallsign} />
+          </View>
+          <Icon icon={ChevronRight} tone="muted" />
+        </Touchable>
       )}
     </View>
   );

@@ -11,10 +11,7 @@ import { useFccDate } from './useFccDate';
 
 const EXPIRED_LABEL = 'Expired';
 
-/** Returns the texts of `LicenseTermBadge`, for the accessible name of a row that contains it. */
-export function useLicenseTermLabels(expiryDate: CalendarDate | null): string[] {
-  const today = useFccDate();
-  if (expiryDate === null) return [];
+function listTermLabels(expiryDate: CalendarDate, today: CalendarDate): string[] {
   switch (computeTermPhase(expiryDate, today)) {
     case 'current':
       return [];
@@ -29,7 +26,8 @@ export function useLicenseTermLabels(expiryDate: CalendarDate | null): string[] 
 
 /** Flags a license that is in its renewal window or has expired. Renders nothing otherwise. */
 export function LicenseTermBadge({ expiryDate }: { expiryDate: CalendarDate | null }) {
-  const labels = useLicenseTermLabels(expiryDate);
+  const today = useFccDate();
+  const labels = expiryDate === null ? [] : listTermLabels(expiryDate, today);
   if (labels.length === 0) return null;
   return (
     <View style={[layout.wrappingRow, layout.shrink]}>

@@ -5,7 +5,7 @@ import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { useToneColor } from '../../ui/tone';
 
-const DIT_WIDTH = 5;
+const DIT_WIDTH = 4;
 
 /** Draws each character's dits and dahs above the character. */
 export function MorsePattern({ callsign }: { callsign: string }) {

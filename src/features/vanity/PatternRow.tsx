@@ -41,26 +41,22 @@ export const PatternRow = memo(function PatternRow({ result, today }: PatternRow
   const navigation = useAppNavigation();
   const { callsign, state, morseWeight, pendingApplicationCount } = result;
   const classification = classifyCallsign(callsign);
-  const stateText = describeState(result, today);
-  const applicationsText =
-    pendingApplicationCount > 0 && formatQuantity(pendingApplicationCount, 'pending application');
-  const addressText =
-    classification.isAssignable &&
-    classification.requiredAddress !== null &&
-    `Needs an address in ${classification.requiredAddress}`;
   return (
     <StationRow
       callsign={callsign}
       detail={`Morse weight ${morseWeight}`}
-      accessibleStatus={[stateText, applicationsText, addressText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('CallsignResearch', { callsign })}
     >
       <View style={layout.wrappingRow}>
         <AppText variant="small" tone={STATE_TONES[state]} style={layout.shrink}>
-          {stateText}
+          {describeState(result, today)}
         </AppText>
-        {applicationsText !== false && <Badge label={applicationsText} tone="warning" />}
-        {addressText !== false && <Badge label={addressText} />}
+        {pendingApplicationCount > 0 && (
+          <Badge label={formatQuantity(pendingApplicationCount, 'pending application')} tone="warning" />
+        )}
+        {classification.isAssignable && classification.requiredAddress !== null && (
+          <Badge label={`Needs an address in ${classification.requiredAddress}`} />
+        )}
       </View>
     </StationRow>
   );

@@ -1,18 +1,19 @@
 import { formatCount, type VanitySearchResponse } from '@callsign-lookup/core';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
+import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { formatDataDate, formatQuantity, GRACE_PERIOD_NOTE } from './vanityMessages';
 
 export function PatternSummary({ stateCounts, updatedAt, applicationsUpdatedAt }: VanitySearchResponse) {
   const { assigned, waiting, notInRecords } = stateCounts;
   const summary =
-    `${formatQuantity(assigned + waiting + notInRecords, 'call')}: ${formatCount(assigned)} assigned, ` +
-    `${formatCount(waiting)} in a waiting period, ${formatCount(notInRecords)} not in current records`;
+    `${formatQuantity(assigned + waiting + notInRecords, 'call')}: ${formatCount(assigned)}\u00A0assigned, ` +
+    `${formatCount(waiting)}\u00A0in a waiting period, ${formatCount(notInRecords)}\u00A0not in current records`;
   useAnnouncement(summary);
   return (
-    <View style={layout.tightStack}>
+    <View style={[layout.tightStack, layout.bottomBorder, styles.summary]}>
       <AppText variant="heading">{summary}</AppText>
       <AppText variant="small" tone="secondary">
         {`${GRACE_PERIOD_NOTE} ${formatDataDate(updatedAt)}.`}
@@ -25,3 +26,5 @@ export function PatternSummary({ stateCounts, updatedAt, applicationsUpdatedAt }
     </View>
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingBottom: spacing.md } });

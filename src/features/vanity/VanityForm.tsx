@@ -1,14 +1,19 @@
-import { spellCallsign } from '@callsign-lookup/core';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ComponentRef } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '../../ui/Button';
 import { CallsignField } from '../../ui/CallsignField';
+import { CallsignText } from '../../ui/CallsignText';
+import { fieldStyles } from '../../ui/fieldStyles';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 import { FormatDialog } from './FormatDialog';
 import { parseVanityInput, type InvalidInput, type VanityInput } from './parseVanityInput';
+
+/** Longer text, such as a format and area, is set smaller to fit the field. */
+const MAX_LARGE_TEXT_LENGTH = 8;
 
 interface VanityFormProps {
   invalidInput: InvalidInput | null;
@@ -49,7 +54,8 @@ export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
       <CallsignField
         ref={fieldRef}
         label="Vanity call or pattern"
-        placeholder="K1ABC or K1??"
+        placeholder="K1ABC"
+        variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'mono' : 'figure'}
         value={text}
         error={invalidInput?.message}
         submitBehavior="submit"
@@ -60,13 +66,13 @@ export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
       {invalidInput !== null && invalidInput.suggestions.length > 0 && (
         <View style={[layout.wrappingRow, styles.buttons]}>
           {invalidInput.suggestions.map((suggestion) => (
-            <Button
+            <Touchable
               key={suggestion}
-              label={`Try ${suggestion}`}
-              aria-label={`Try ${spellCallsign(suggestion).replaceAll('?', 'question mark')}`}
-              style={styles.button}
+              style={[fieldStyles.frame, styles.button, styles.suggestion]}
               onPress={() => submitText(suggestion)}
-            />
+            >
+              <CallsignText callsign={suggestion} style={layout.shrink} />
+            </Touchable>
           ))}
         </View>
       )}
@@ -83,4 +89,5 @@ const styles = StyleSheet.create({
   form: { gap: spacing.sm },
   buttons: { rowGap: spacing.sm },
   button: { flexGrow: 1 },
+  suggestion: { maxWidth: '100%', justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -13,6 +13,9 @@ import { LicenseTermBadge } from './LicenseTermBadge';
 import { useLicenseAnswer } from './queries';
 import { GRACE_PERIOD_NOTE, NOT_IN_RECORDS } from './vanityMessages';
 
+/** A longer headline, with a long club name, is set smaller. */
+const MAX_TITLE_LENGTH = 70;
+
 function formatAssignment({ name, expiryDate }: LicenseRecord): string {
   return `Assigned to ${name}${expiryDate === null ? '' : `, expires ${formatCalendarDate(expiryDate)}`}`;
 }
@@ -23,7 +26,7 @@ function VerdictCard({ callsign, record }: { callsign: string; record: LicenseRe
   useAnnouncement(`${spellCallsign(callsign)}: ${headline}. ${GRACE_PERIOD_NOTE}`);
   return (
     <Card>
-      <AppText variant="title">{headline}</AppText>
+      <AppText variant={headline.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{headline}</AppText>
       {record && <LicenseTermBadge expiryDate={record.expiryDate} />}
       <AppText variant="small" tone="secondary">
         {GRACE_PERIOD_NOTE}
@@ -50,7 +53,7 @@ export function Verdict({ callsign }: { callsign: string }) {
       />
     );
   }
-  if (isFetching) return <LoadingIndicator label="Checking the license" />;
+  if (isFetching) return <LoadingIndicator label="Checking the license…" />;
   if (!isSuccess)
     return <Notice tone="error" title={LOOKUP_MESSAGES.licenseServiceUnavailable} action={retryAction} />;
   if (answer.status === 'updating') return <Notice title={LOOKUP_MESSAGES.updating} action={retryAction} />;

@@ -12,3 +12,8 @@ export function formatQuantity(count: number, noun: string): string {
 export function formatDataDate(updatedAt: string): string {
   return `FCC data as of ${formatCalendarDate(toFccDate(Date.parse(updatedAt)))}`;
 }
+
+/** Formats "1×2" as "1 by 2", which a screen reader would otherwise read as a multiplication. */
+export function spellFormat(format: string): string {
+  return format.replace('×', ' by ');
+}
