@@ -99,5 +99,5 @@ export function LookupNotice({ query, lookup }: { query: StationQuery; lookup: S
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
-  message: { flexBasis: '68%', flexGrow: 1, flexShrink: 1 },
+  message: { flexBasis: '68%', flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -59,7 +59,7 @@ export const PathPanel = memo(function PathPanel({ stationPosition, isProvisiona
   return (
     <Card testID="path-panel">
       <View style={[layout.wrappingRow, layout.bottomBorder, styles.figures]}>
-        <Figure label="Heading" readout={path?.heading} tone="accent" />
+        <Figure label="True heading" readout={path?.heading} tone="accent" />
         <Figure label="Distance" readout={path?.distance} tone="primary" />
       </View>
       {path?.missingHeadingReason && <AppText variant="small">{path.missingHeadingReason}</AppText>}

@@ -5,14 +5,18 @@ import {
   type ParsedCallsign,
   type StationRecord,
 } from '@callsign-lookup/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
+import { CallsignText } from '../../ui/CallsignText';
 import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
+import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { LinkRow } from '../../ui/LinkRow';
 import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation } from '../routes';
 import { LotwRow } from './LotwRow';
 import { formatRecordCredit, listRecordFields } from './recordFields';
@@ -22,12 +26,20 @@ function TrusteeRow({ callsign, name }: NonNullable<LicenseRecord['trustee']>) {
   const navigation = useAppNavigation();
   if (callsign === null) return <DetailRow label="Trustee" value={name} />;
   return (
-    <LinkRow
-      title={`Trustee: ${callsign}`}
-      subtitle={name ?? undefined}
-      aria-label={[`Trustee: ${spellCallsign(callsign)}`, name].filter(Boolean).join(', ')}
-      onPress={() => navigation.push('Station', { callsign, mode: 'US' })}
-    />
+    <Touchable style={layout.row} onPress={() => navigation.push('Station', { callsign, mode: 'US' })}>
+      <View style={layout.fill}>
+        <View style={layout.wrappingRow}>
+          <AppText>Trustee</AppText>
+          <CallsignText callsign={callsign} />
+        </View>
+        {name !== null && (
+          <AppText variant="small" tone="secondary">
+            {name}
+          </AppText>
+        )}
+      </View>
+      <Icon icon={ChevronRight} tone="muted" />
+    </Touchable>
   );
 }
 

@@ -54,12 +54,17 @@ export const StationLocation = memo(function StationLocation({
           </AppText>
         </View>
         <Touchable
-          aria-label={grid ? `Grid ${spellCallsign(grid)}. Change their grid` : 'Type their grid'}
+          accessibilityHint="Type the grid that this station sent"
           aria-expanded={isEditing}
           style={[layout.panel, layout.row, styles.gridButton]}
           onPress={() => setIsEditing(!isEditing)}
         >
-          <AppText variant={grid ? 'callsign' : 'small'}>{grid ?? 'Grid'}</AppText>
+          <AppText
+            variant={grid ? 'callsign' : 'small'}
+            aria-label={`Grid ${grid ? spellCallsign(grid) : 'unknown'}, edit`}
+          >
+            {grid ?? 'Grid'}
+          </AppText>
           <Icon icon={Pencil} size={14} />
         </Touchable>
       </View>

@@ -105,7 +105,7 @@ describe('a US record', () => {
       params: { callsign: 'K9ZZQ' },
     });
     await act(async () => navigation.goBack());
-    await pressButton('Trustee: K 1 A B C, Ashgrove, Robin');
+    await pressButton(/^Trustee.*Ashgrove, Robin/);
     expect(navigation.getCurrentRoute().params).toEqual({ callsign: 'K1ABC', mode: 'US' });
   });
 
@@ -233,14 +233,14 @@ describe('a lookup without a record', () => {
     await openStation({ callsign: 'JA1XZZ' }, { dx: new Promise(() => {}) }, createLocatedPlatform());
     expect(screen.getByRole('progressbar', { name: 'Looking up…' })).toBeOnTheScreen();
     expect(screen.getByTestId('station-location')).toHaveTextContent(/JapanAsia · CQ 25 · ITU 45Estimate/);
-    expect(screen.getByTestId('path-panel')).toHaveTextContent(/Heading~30\d° NWDistance~4,800 mi/);
+    expect(screen.getByTestId('path-panel')).toHaveTextContent(/True heading~30\d° NWDistance~4,800 mi/);
   });
 
   test('has no heading to an area that is too close', async () => {
     await openStation({ callsign: 'W7XZZ' }, {}, createLocatedPlatform());
     await screen.findByText('Lookup service unavailable');
     expect(screen.getByTestId('path-panel')).toHaveTextContent(
-      /Heading—Distance<[\d,]+0 miToo close for a heading/,
+      /True heading—Distance<[\d,]+0 miToo close for a heading/,
     );
   });
 
@@ -388,7 +388,7 @@ describe('the origin', () => {
     await screen.findByText('PAT SAMPLE');
     expect(platform.location.requestPermission).toHaveBeenCalledTimes(1);
     expect(screen.getByTestId('path-panel')).toHaveTextContent(
-      'Heading096° EDistance1,705 miFrom this phoneYou are in CN87uo',
+      'True heading096° EDistance1,705 miFrom this phoneYou are in CN87uo',
     );
   });
 
@@ -421,8 +421,8 @@ describe('the origin', () => {
   });
 
   test.each([
-    ['granted', 'Heading267° WDistance895 miFrom My grid square FN31prYou are in CN87uo'],
-    ['undetermined', 'Heading267° WDistance895 miFrom My grid square FN31pr'],
+    ['granted', 'True heading267° WDistance895 miFrom My grid square FN31prYou are in CN87uo'],
+    ['undetermined', 'True heading267° WDistance895 miFrom My grid square FN31pr'],
   ])('is "My grid square", without a prompt, when the permission is %s', async (permission, expectedText) => {
     const platform = createTestPlatform({ location: createTestLocation(SEATTLE, permission) });
     createDeviceStore(platform).settings.update({ myGrid: 'FN31pr' });
@@ -436,12 +436,12 @@ describe('the origin', () => {
 test('a typed grid replaces the position until it is cleared, and invalid text replaces nothing', async () => {
   await openStation({ callsign: 'K9ZZQ' }, { license: createLicenseServiceBody() }, createLocatedPlatform());
   await screen.findByText('PAT SAMPLE');
-  await pressButton(/their grid/);
+  await pressButton(/^Grid .*, edit$/);
   await submitGrid('Their grid', 'cn86uo');
   expect(screen.getByTestId('station-location')).toHaveTextContent(/the grid you typedCN86uo$/);
   expect(screen.getByTestId('path-panel')).toHaveTextContent(/178° SDistance69 mi/);
 
-  await pressButton(/Change their grid/);
+  await pressButton(/^Grid .*, edit$/);
   await submitGrid('Their grid', 'ZZ99');
   expect(screen.getByText(/two letters from A to R/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Their grid')).toHaveDisplayValue('ZZ99');

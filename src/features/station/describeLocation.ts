@@ -1,6 +1,7 @@
 import {
   formatRecordLocation,
   isDxRecord,
+  resolvePrefix,
   type CountryTable,
   type ParsedCallsign,
   type StationPosition,
@@ -33,7 +34,10 @@ export function describeLocation(
     const flag = isDxRecord(record) ? table.findEntity(record.dxcc)?.flag : undefined;
     return { flag: flag ?? '', title: homeLocation, details: [] };
   }
-  const { flag, title, areaName, details } = describeTypedCallsign(query.callsign, table)!;
+  const { flag, title, areaName, details } = describeTypedCallsign(
+    query.callsign,
+    resolvePrefix(query, table),
+  )!;
   return { flag, title: areaName === null ? title : `${title}: ${areaName}`, details };
 }
 
