@@ -22,12 +22,12 @@ test('acceptance check 3: online, suggestions', async ({ page }) => {
   await page.clock.install();
   await page.goto('/');
   await getField(page).waitFor();
-  // The page's clock is stopped and advanced by less than 1 s in all, so machine load cannot affect the result.
+  // The page's clock is stopped and advanced by at most 1 s in all, so machine load cannot affect the result.
   await page.clock.pauseAt(Date.now() + 600_000);
   await getField(page).pressSequentially('w1a');
   let elapsedMs = 0;
   await expect(async () => {
-    if (elapsedMs < 1_000) await page.clock.runFor(50);
+    await page.clock.runFor(elapsedMs < 1_000 ? 50 : 0);
     elapsedMs += 50;
     expect(await getRows(page).count()).toBe(10);
   }).toPass({ intervals: [20, 20, 20, 20, 20, 100, 250, 500, 1_000], timeout: 30_000 });

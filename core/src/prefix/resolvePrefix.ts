@@ -68,7 +68,7 @@ function resolveCompound(parsed: ParsedCallsign, table: CountryTable): PrefixInf
  */
 export function resolvePrefix(
   callsign: string | ParsedCallsign,
-  table: CountryTable = BUNDLED_COUNTRY_TABLE,
+  table = BUNDLED_COUNTRY_TABLE,
 ): PrefixInfo | null {
   const parsed = typeof callsign === 'string' ? parseCallsign(callsign) : callsign;
   if (!parsed || !isOnLand(parsed.operation)) return null;
@@ -77,10 +77,7 @@ export function resolvePrefix(
 }
 
 /** Like `resolvePrefix`, but also reads the start of a callsign that is still being typed: VE7, LA/HB, W1AW/. */
-export function resolvePartialCallsign(
-  text: string,
-  table: CountryTable = BUNDLED_COUNTRY_TABLE,
-): PrefixInfo | null {
+export function resolvePartialCallsign(text: string, table = BUNDLED_COUNTRY_TABLE): PrefixInfo | null {
   const normalizedText = normalizeCallsignText(text);
   const isUsCallsignStart = normalizedText.length === US_SPECIAL_EVENT_LENGTH && hasUsPrefix(normalizedText);
   const parsed = isUsCallsignStart ? null : parseCallsign(normalizedText);

@@ -40,7 +40,7 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
       label="Callsign"
       isLabelHidden
       placeholder="Callsign"
-      variant={text === '' ? 'figure' : selectTextVariant(text.length)}
+      variant={selectTextVariant(text.length)}
       style={[styles.input, { color: accentColor }]}
       value={text}
       error={error}

@@ -10,7 +10,6 @@ import { useDeviceStore, useSetting } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
 import { BORDER_RADIUS, colors, spacing } from '../../ui/tokens';
 import { AccentProvider } from '../../ui/tone';
-import { preloadCountryTable } from '../prefix/countryTableDocument';
 import { useAppNavigation } from '../routes';
 import { InputCorrections } from './InputCorrections';
 import { LiveResults } from './LiveResults';
@@ -26,10 +25,12 @@ const HINTS: Record<LookupMode, string> = {
 /** Holds the typed text, so that a keystroke renders nothing else on Home. */
 export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: boolean) => void }) {
   const navigation = useAppNavigation();
-  const { settings, documents } = useDeviceStore();
+  const { settings } = useDeviceStore();
   const mode = useSetting('lastVfo');
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
+  // The readout loads the country table, so it mounts after launch and before the first keystroke.
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
 
   const selectMode = useCallback(
     (lastVfo: LookupMode) => {
@@ -54,7 +55,7 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
   );
 
   function changeFocus(isFocused: boolean) {
-    if (isFocused) preloadCountryTable(documents);
+    if (isFocused) setHasBeenFocused(true);
     onFocusChange(isFocused);
   }
 
@@ -88,7 +89,7 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
           />
           {error === null && !isCallsignPattern(text) && (
             <View style={styles.readout}>
-              {text === '' ? hint : <PrefixReadout text={text} fallback={hint} />}
+              {hasBeenFocused || text !== '' ? <PrefixReadout text={text} fallback={hint} /> : hint}
             </View>
           )}
         </View>

@@ -1,5 +1,6 @@
+import { resolvePartialCallsign } from '@callsign-lookup/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -9,30 +10,38 @@ import { useDebouncedValue } from './useDebouncedValue';
 
 const NO_BREAK_SPACE = '\u00A0';
 
+/** Rendered invisibly without an answer, so that the first keystroke finds the views and the emoji font loaded. */
+const PLACEHOLDER = { flag: '🇺🇳', title: '-', details: ['-'], caption: '-' };
+
 /** The entity, continent and zones of the text being typed, or `fallback` while its prefix says nothing. */
 export function PrefixReadout({ text, fallback }: { text: string; fallback: ReactNode }) {
-  const description = describeTypedCallsign(text, useCountryTable());
-  const accessibleLabel =
-    description &&
-    [description.title, ...description.details, description.caption].filter(Boolean).join(', ');
-  useAnnouncement(useDebouncedValue(accessibleLabel));
-  if (!description || !accessibleLabel) return fallback;
+  const description = describeTypedCallsign(text, resolvePartialCallsign(text, useCountryTable()));
+  const { flag, title, details, caption } = description ?? PLACEHOLDER;
+  const accessibleLabel = [title, ...details, caption].filter(Boolean).join(', ');
+  useAnnouncement(useDebouncedValue(description && accessibleLabel));
+  const answerProps = description
+    ? ({ accessible: true, role: 'group', 'aria-label': accessibleLabel, testID: 'prefix-readout' } as const)
+    : { 'aria-hidden': true, style: styles.invisible };
 
-  const { flag, title, details, caption } = description;
   return (
-    <View accessible role="img" aria-label={accessibleLabel} testID="prefix-readout" style={layout.row}>
-      {Boolean(flag) && <AppText variant="figure">{flag}</AppText>}
-      <View style={layout.fill}>
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="monoSmall" tone="accent">
-          {details.map((detail) => detail.replace(/ (?=\d)/, NO_BREAK_SPACE)).join(' · ')}
-        </AppText>
-        {caption !== undefined && (
-          <AppText variant="caption" tone="muted">
-            {caption}
+    <>
+      {!description && fallback}
+      <View style={layout.row} {...answerProps}>
+        {flag !== '' && <AppText variant="figure">{flag}</AppText>}
+        <View style={layout.fill}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="monoSmall" tone="accent">
+            {details.map((detail) => detail.replace(/ (?=\d)/, NO_BREAK_SPACE)).join(' · ')}
           </AppText>
-        )}
+          {caption !== undefined && (
+            <AppText variant="caption" tone="muted">
+              {caption}
+            </AppText>
+          )}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ invisible: { position: 'absolute', opacity: 0, pointerEvents: 'none' } });

@@ -1,10 +1,4 @@
-import {
-  CONTINENT_NAMES,
-  isOnLand,
-  parseCallsign,
-  resolvePartialCallsign,
-  type CountryTable,
-} from '@callsign-lookup/core';
+import { CONTINENT_NAMES, isOnLand, parseCallsign, type PrefixInfo } from '@callsign-lookup/core';
 
 interface PrefixDescription {
   flag: string;
@@ -15,9 +9,8 @@ interface PrefixDescription {
   caption?: string;
 }
 
-/** Returns what the prefix of `text` says, or `null` while it says nothing. */
-export function describeTypedCallsign(text: string, table: CountryTable): PrefixDescription | null {
-  const info = resolvePartialCallsign(text, table);
+/** Describes `info`, the resolved prefix of `text`, or why it is `null`. Returns `null` for an incomplete call. */
+export function describeTypedCallsign(text: string, info: PrefixInfo | null): PrefixDescription | null {
   if (info) {
     const { flag, dxccName, areaName, continent, cqZone, ituZone } = info;
     // Until a digit follows the prefix, the zones are only the entity's defaults: W alone would read CQ 5.

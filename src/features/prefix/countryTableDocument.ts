@@ -2,11 +2,10 @@ import {
   BUNDLED_COUNTRY_TABLE,
   countryTableDataSchema,
   createCountryTable,
-  resolvePartialCallsign,
   type CountryTable,
   type CountryTableData,
 } from '@callsign-lookup/core';
-import type { Documents, StoredDocument } from '../../store/documents';
+import type { StoredDocument } from '../../store/documents';
 
 export const COUNTRY_TABLE_DOCUMENT: StoredDocument<CountryTableData> = {
   name: 'countryTable',
@@ -18,9 +17,4 @@ export function selectNewestTable(downloadedData: CountryTableData | undefined):
   return downloadedData && downloadedData.releaseDate > BUNDLED_COUNTRY_TABLE.releaseDate
     ? createCountryTable(downloadedData)
     : BUNDLED_COUNTRY_TABLE;
-}
-
-/** Reads the stored table and runs the resolver once, which the first keystroke would otherwise wait for. */
-export function preloadCountryTable(documents: Documents): void {
-  resolvePartialCallsign('W', selectNewestTable(documents.get(COUNTRY_TABLE_DOCUMENT)));
 }
