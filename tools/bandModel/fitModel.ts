@@ -80,7 +80,7 @@ function computeLossGradient(outputs: tf.Tensor, targets: tf.Tensor): tf.Tensor 
  * Backpropagates with explicit transposes. `tf.variableGrads` would pass transpose flags to `matMul`,
  * for which the WebAssembly backend has no SIMD kernel and is six times slower.
  */
-function computeGradients(layers: TrainableLayer[], batch: Example[]): tf.NamedTensorMap {
+function computeGradients(layers: TrainableLayer[], batch: Example[]) {
   const activations = [stackRows(batch.map((example) => example.inputs))];
   for (const [index, { weights, biases }] of layers.entries()) {
     const activation = index < layers.length - 1 ? 'relu' : 'linear';
@@ -95,7 +95,7 @@ function computeGradients(layers: TrainableLayer[], batch: Example[]): tf.NamedT
     gradients[biases.name] = tf.reshape(tf.matMul(tf.ones([1, batch.length]), gradient), biases.shape);
     if (index > 0) gradient = tf.mul(tf.matMul(gradient, tf.transpose(weights)), tf.step(inputs));
   }
-  return gradients;
+  return Object.entries(gradients).map(([name, tensor]) => ({ name, tensor }));
 }
 
 function readLayer({ weights, biases }: TrainableLayer): Layer {
