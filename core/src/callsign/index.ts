@@ -1,5 +1,5 @@
 export { compileCallsignPattern, isCallsignPattern, validateCallsignPattern } from './callsignPattern';
-export { isOnLand, type StationOperation } from './callsignSuffixes';
+export { isOnLand } from './callsignSuffixes';
 export { listInputCorrections } from './listInputCorrections';
 export { MORSE_CODES } from './morseCodes';
 export { listNearMissCandidates } from './nearMisses';
