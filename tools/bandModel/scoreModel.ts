@@ -67,7 +67,7 @@ export function scoreModel(
 }
 
 function formatPercentage(fraction: number): string {
-  return `${(100 * fraction).toFixed(1)}%`;
+  return Number.isNaN(fraction) ? 'n/a' : `${(100 * fraction).toFixed(1)}%`;
 }
 
 export function formatScore({ modes, mufRmsErrorMhz, snrMeanAbsoluteErrorDb }: ModelScore): string {

@@ -37,7 +37,7 @@ export function AssumptionsCard({ inputs: { solarInput, stationPosition } }: { i
         ]
       : []),
     'US limits are applied. 30 m: 200 W and no SSB. 60 m: 100 W ERP on the channels, and 9.15 W ERP for FT8.',
-    'Calculated on this device by a model fitted to VOACAP. Your position is not sent anywhere.',
+    'Calculated on this device by a model fitted to VOACAP, so your position is not sent anywhere. Long-path estimates are the least reliable.',
   ];
   return (
     <Card title="About this estimate">

@@ -155,7 +155,7 @@ describe('PropagationGuideScreen', () => {
       platform: createPlatformWithSnapshot(0, { solarFlux: 150, aIndex: null, kIndex: 0 }),
     });
     expect(
-      screen.getAllByLabelText(/includes the latest reading/).map(({ props }) => props.children),
+      screen.getAllByLabelText(/includes the latest reading/).map(({ props }) => props.children.trim()),
     ).toEqual(['150+', '0–2']);
   });
 
