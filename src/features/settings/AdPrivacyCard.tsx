@@ -12,14 +12,13 @@ const CONSENT_OPTIONS = [
 ] as const;
 
 const CONSENT_DESCRIPTIONS = {
-  unknown: 'Ads are not personalised unless you allow it.',
-  denied: 'Ads are not personalised.',
+  denied: 'Ads are not personalised unless you allow it.',
   granted: 'Ads may be based on your interests. Choose Decline to withdraw your consent at once.',
 };
 
 export function AdPrivacyCard() {
   const { settings } = useDeviceStore();
-  const consent = useSetting('adConsent');
+  const consent = useSetting('adConsent') === 'granted' ? 'granted' : 'denied';
   const { entitlement, consentForm } = useAds();
   const isAdFree = entitlement.status === 'owned';
 

@@ -37,7 +37,7 @@ export function RemoveAdsCard() {
       {!isAdFree && (
         <Button
           variant="primary"
-          label={price === undefined ? 'Remove Ads' : `Remove Ads · ${price}`}
+          label={price === undefined ? 'Remove Ads' : `Remove Ads for ${price}`}
           {...getActionProps('buy')}
         />
       )}

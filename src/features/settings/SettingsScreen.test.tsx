@@ -51,8 +51,8 @@ async function pressControl(role, name) {
 
 describe('units', () => {
   test.each([
-    ['US', 'Miles (mi)'],
-    ['DE', 'Kilometres (km)'],
+    ['US', 'Miles'],
+    ['DE', 'Kilometres'],
   ])('default in region %s to %s', async (countryCode, expectedName) => {
     await renderSettings(createPlatform({}, { region: { getCountryCode: () => countryCode } }));
     await screen.findByText(NON_PERSONALISED_AD);
@@ -61,10 +61,10 @@ describe('units', () => {
 
   test('persist across a restart', async () => {
     const platform = await renderSettings();
-    await pressControl('radio', 'Kilometres (km)');
+    await pressControl('radio', 'Kilometres');
     await restartApp(platform);
     await screen.findByText(NON_PERSONALISED_AD);
-    expect(screen.getByRole('radio', { name: 'Kilometres (km)' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Kilometres' })).toBeChecked();
   });
 });
 
@@ -161,7 +161,7 @@ describe('Remove Ads', () => {
     await renderSettings(platform);
     await screen.findByText(NON_PERSONALISED_AD);
 
-    await pressControl('button', 'Remove Ads · 3,49 €');
+    await pressControl('button', 'Remove Ads for 3,49 €');
     await screen.findByText('Ads removed');
     expect(screen.queryByTestId('ad-slot')).toBeNull();
     expect(screen.queryByText(/Remove Ads/)).toBeNull();

@@ -3,8 +3,8 @@ import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 const UNIT_OPTIONS = [
-  { value: 'mi', label: 'Miles (mi)' },
-  { value: 'km', label: 'Kilometres (km)' },
+  { value: 'mi', label: 'Miles' },
+  { value: 'km', label: 'Kilometres' },
 ] as const;
 
 export function UnitsCard() {
