@@ -31,7 +31,7 @@ export function ChartRow({ label = '', description, children }: ChartRowProps) {
   return (
     <View {...accessibilityProps} style={styles.row}>
       <AppText variant="monoSmall" tone="secondary" style={styles.label}>
-        {label.padEnd(LABEL_LENGTH, '\u00A0')}
+        {label.padStart(LABEL_LENGTH, '\u00A0')}
       </AppText>
       <View style={[layout.fill, styles.plot]}>{children}</View>
     </View>

@@ -1,6 +1,6 @@
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { LoadingIndicator } from '../../ui/LoadingIndicator';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { FORECAST_DOCUMENT, SNAPSHOT_DOCUMENT } from '../propagation/solarDocuments';
 import { usePropagationRefresh } from '../propagation/usePropagationRefresh';
 import { useSolarDocument } from '../propagation/useSolarDocument';
@@ -25,18 +25,37 @@ const EXPLANATIONS: Record<OutlookUnavailableReason, { title: string; message: s
   },
 };
 
-export function OutlookUnavailable({ reason }: { reason: OutlookUnavailableReason }) {
-  const { refresh } = usePropagationRefresh();
+const DOWNLOAD_FAILURE_MESSAGE = "Couldn't get solar data. Check your connection and try again.";
+
+function SolarDataRequest() {
+  const { refresh, hasFinished } = usePropagationRefresh();
   const downloads = [useSolarDocument(FORECAST_DOCUMENT), useSolarDocument(SNAPSHOT_DOCUMENT)];
-  if (reason === 'noSolarData' && downloads.some((download) => download.isDownloading))
-    return <LoadingIndicator label="Loading solar data…" />;
+  // A successful download unmounts this component, so a finished one has failed.
+  useAnnouncement(hasFinished ? DOWNLOAD_FAILURE_MESSAGE : null);
+  return (
+    <>
+      {hasFinished && (
+        <AppText variant="small" tone="error">
+          {DOWNLOAD_FAILURE_MESSAGE}
+        </AppText>
+      )}
+      <Button
+        label="Get solar data"
+        isBusy={downloads.some((download) => download.isDownloading)}
+        onPress={refresh}
+      />
+    </>
+  );
+}
+
+export function OutlookUnavailable({ reason }: { reason: OutlookUnavailableReason }) {
   return (
     <>
       <AppText variant="heading">{EXPLANATIONS[reason].title}</AppText>
       <AppText variant="small" tone="secondary">
         {EXPLANATIONS[reason].message}
       </AppText>
-      {reason === 'noSolarData' && <Button label="Get solar data" onPress={refresh} />}
+      {reason === 'noSolarData' && <SolarDataRequest />}
     </>
   );
 }

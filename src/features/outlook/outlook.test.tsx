@@ -93,6 +93,8 @@ describe('BandOutlookCard', () => {
   test('says that it has no solar data, and recovers on request', async () => {
     await renderCard({ sunspotNumber: null, snapshot: { solarFlux: null } });
     expect(screen.getByText('No solar data for an estimate')).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', { name: 'Get solar data' }));
+    expect(await screen.findByText(/^Couldn't get solar data/)).toBeOnTheScreen();
     mockServices(() => [{ 'time-tag': '2027-01', predicted_ssn: 90 }]);
     fireEvent.press(screen.getByRole('button', { name: 'Get solar data' }));
     expect(await screen.findByText(/^Best now/)).toBeOnTheScreen();
