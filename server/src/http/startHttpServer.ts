@@ -6,7 +6,6 @@ import { StartupError } from '../StartupError';
 /** Longer than the 60 s for which common reverse proxies reuse an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 7_000;
-const DRAIN_POLL_INTERVAL_MS = 20;
 
 export interface HttpServer {
   url: string;
@@ -19,7 +18,21 @@ export async function startHttpServer(
   listener: RequestListener,
   { host, port }: { host?: string; port: number },
 ): Promise<HttpServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener).listen(port, host);
+  let activeRequestCount = 0;
+  // `server.close` leaves open the connections that become idle later, and those that never send a request.
+  function closeConnectionsIfDrained(): void {
+    if (activeRequestCount === 0 && !server.listening) server.closeAllConnections();
+  }
+
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
+    activeRequestCount++;
+    response.on('close', () => {
+      activeRequestCount--;
+      closeConnectionsIfDrained();
+    });
+    if (!server.listening) response.setHeader('Connection', 'close');
+    listener(request, response);
+  }).listen(port, host);
   await once(server, 'listening').catch((error: unknown) => {
     throw new StartupError(
       `Cannot listen on port ${port} (${(error as Error).message}). Set PORT to an unused port.`,
@@ -29,12 +42,10 @@ export async function startHttpServer(
   return {
     url: `http://${urlHost}:${(server.address() as AddressInfo).port}`,
     async close() {
-      // `server.close` ends only the keep-alive connections that are idle when it is called.
-      server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
-      const pollTimer = setInterval(() => server.closeIdleConnections(), DRAIN_POLL_INTERVAL_MS);
       const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
-      await once(server.close(), 'close');
-      clearInterval(pollTimer);
+      server.close();
+      closeConnectionsIfDrained();
+      await once(server, 'close');
       clearTimeout(drainTimer);
     },
   };

@@ -59,6 +59,11 @@ export function createTask(
     const context = { pool, logger: logger.child({ job: job.name }), signal: abortSignal };
     try {
       await runExclusively(job, queuePool, context);
+    } catch (error) {
+      // The message can quote a download, and is stored in a text column, which rejects NUL.
+      if (error instanceof Error && error.message.includes('\0'))
+        error.message = JSON.stringify(error.message);
+      throw error;
     } finally {
       // graphile-worker stops if it cannot record a job's result.
       await waitForDatabase({ ...context, pool: queuePool });

@@ -86,3 +86,10 @@ test('a job that loses every database connection is retried when they are restor
   expect(run).toHaveBeenCalledTimes(2);
   expect(await Promise.race([worker.stopped, 'running'])).toBe('running');
 });
+
+test('a failure whose message quotes binary data is recorded', async () => {
+  const worker = await startTestWorker(() => Promise.reject(new Error('unexpected PK\0')));
+  await expect(waitForJobs(database.databaseUrl, worker.startupJobIds)).rejects.toThrow(
+    'unexpected PK\\u0000',
+  );
+});
