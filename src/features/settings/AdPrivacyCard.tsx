@@ -27,7 +27,7 @@ export function AdPrivacyCard() {
       {(!isAdFree || consent === 'granted') && (
         <>
           <AppText>Personalised ads</AppText>
-          <SegmentedControl
+          <SegmentedControl<typeof consent>
             label="Personalised ads"
             options={CONSENT_OPTIONS}
             value={consent}
