@@ -282,7 +282,8 @@ test('both repositories give the same answer to arbitrary queries', async () => 
       criteria,
       fc.subarray(['name', 'city', 'state', 'zip', 'operClass'], { minLength: 1, maxLength: 3 }),
     )
-    .map(([values, fields]) => Object.fromEntries(fields.map((field) => [field, values[field]])));
+    .map(([values, fields]) => Object.fromEntries(fields.map((field) => [field, values[field]])))
+    .filter((values) => Object.values(values).some(Boolean));
   const pattern = fc
     .tuple(license, fc.array(fc.constantFrom('', '?', '*', '*'), { minLength: 6, maxLength: 6 }))
     .map(

@@ -45,14 +45,15 @@ CREATE INDEX licenses_callsign ON licenses (callsign text_pattern_ops)
 CREATE INDEX licenses_previous_callsign ON licenses (previous_callsign) WHERE previous_callsign <> '';
 
 -- A search without a name reads one of these in order, and visits the table only for the page that it returns.
-CREATE INDEX licenses_zip ON licenses (zip, callsign, id, city_key, state, oper_class)
-  WHERE status = 'A' AND callsign <> '';
-CREATE INDEX licenses_city ON licenses (city_key, callsign, id, state, oper_class)
-  WHERE status = 'A' AND callsign <> '';
-CREATE INDEX licenses_state ON licenses (state, callsign, id, oper_class)
-  WHERE status = 'A' AND callsign <> '';
-CREATE INDEX licenses_oper_class ON licenses (oper_class, callsign, id)
-  WHERE status = 'A' AND callsign <> '';
+-- A concatenated key is nearly unique in its first eight bytes, which PostgreSQL sorts up to three times faster.
+CREATE INDEX licenses_zip ON licenses ((zip || callsign), city_key, state, oper_class)
+  INCLUDE (id, zip, callsign) WHERE status = 'A' AND callsign <> '';
+CREATE INDEX licenses_city ON licenses (city_key, callsign, state, oper_class)
+  INCLUDE (id) WHERE status = 'A' AND callsign <> '';
+CREATE INDEX licenses_state ON licenses ((state || callsign), oper_class)
+  INCLUDE (id, state, callsign) WHERE status = 'A' AND callsign <> '';
+CREATE INDEX licenses_oper_class ON licenses ((oper_class || callsign))
+  INCLUDE (id, oper_class, callsign) WHERE status = 'A' AND callsign <> '';
 
 -- A permuted index of the names of active licenses: "Sample, Pat Q" has the keys 'SAMPLE PAT Q' and
 -- 'PAT SAMPLE Q'. A prefix longer than shared_prefix_length matches no earlier key of the same license.
@@ -73,7 +74,7 @@ CREATE TABLE superseded_licenses (
   id integer NOT NULL
 );
 
--- The active callsigns grouped by all but their last two characters: W1AW and W1BC are ('W1', ' AW BC ').
+-- The active callsigns grouped by all but their last two characters: W1AW and W1BC are ('W1', 'AW BC ').
 CREATE TABLE callsign_stems (
   stem text COLLATE "C" NOT NULL,
   endings text COLLATE "C" NOT NULL

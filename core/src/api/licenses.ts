@@ -117,7 +117,7 @@ export const matchQuerySchema = z.object({
     const validation = validateCallsignPattern(text);
     if (validation.isValid) return validation.pattern;
     context.addIssue(validation.message);
-    return z.NEVER;
+    return text;
   }),
 });
 

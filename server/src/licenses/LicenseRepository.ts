@@ -12,7 +12,7 @@ export interface LicenseRepository {
   findByPattern: (pattern: string, limit: number) => Promise<LicenseSummary[]>;
   /** In the order of `callsigns`. */
   findByCallsigns: (callsigns: string[], limit: number) => Promise<LicenseSummary[]>;
-  /** With a name, in order of the matching word, then the rest of the name. Otherwise by city, if given, and callsign. */
+  /** Needs a criterion. In order of the matching word and the rest of the name; else of city, if given, and callsign. */
   findByCriteria: (criteria: SearchCriteria, limit: number, offset: number) => Promise<LicenseSummary[]>;
   /** Returns every license that carried `callsign`, the current one first. */
   findHistory: (callsign: string) => Promise<LicenseDetail[]>;

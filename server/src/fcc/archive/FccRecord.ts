@@ -59,9 +59,9 @@ export class FccRecord {
     return this.bytes.toString('latin1', start, this.getEnd(position, start));
   }
 
-  writeText(position: number, sink: TextSink): void {
+  writeText(position: number, sink: TextSink, maxLength = this.bytes.length): void {
     const start = this.getStart(position);
-    sink.writeLatin1(this.view, start, this.getEnd(position, start));
+    sink.writeLatin1(this.view, start, Math.min(this.getEnd(position, start), start + maxLength));
   }
 
   /** Returns the field in upper case. */

@@ -6,9 +6,10 @@ import { crc32, createInflateRaw, type ZlibOptions } from 'node:zlib';
 import { openPromise, type Entry } from 'yauzl';
 import { IngestError } from '../IngestError';
 
+const DEFLATE_METHOD = 8;
 const MAX_MEMBER_COUNT = 100;
 const MAX_MEMBER_BYTES = 2 ** 32;
-/** FCC members expand about 5 to 15 times. */
+/** FCC members expand about ten times at most. */
 const MAX_EXPANSION_RATIO = 100;
 /** A member of at most this size may have any ratio. */
 const SMALL_MEMBER_BYTES = 2 ** 20;
@@ -89,9 +90,10 @@ export async function* readZipMember({ archivePath, entry, dataOffset }: ZipMemb
     const end = dataOffset + entry.compressedSize - 1;
     const stored = createReadStream(archivePath, { start: dataOffset, end, highWaterMark: 4 * CHUNK_BYTES });
     // The iteration below receives the pipeline's error.
-    const content: Readable = entry.isCompressed()
-      ? pipeline(stored, createInflateRaw(INFLATE_OPTIONS), () => undefined)
-      : stored;
+    const content: Readable =
+      entry.compressionMethod === DEFLATE_METHOD
+        ? pipeline(stored, createInflateRaw(INFLATE_OPTIONS), () => undefined)
+        : stored;
     for await (const chunk of content as AsyncIterable<Buffer>) {
       byteCount += chunk.length;
       if (byteCount > entry.uncompressedSize) break;

@@ -34,14 +34,6 @@ const LICENSE_COLUMNS = [
   ...['name', 'applicant_type', 'street', 'po_box', 'attention_line', 'city', 'frn'],
 ];
 
-interface FilterValues {
-  id: number;
-  operClass: string;
-  state: string;
-  zip: string;
-  cityKey: string;
-}
-
 /** Builds "Last Suffix, First M", the form that `entity_name` has for a person. */
 function composeName(entity: FccRecord): string {
   return [
@@ -54,12 +46,15 @@ function composeName(entity: FccRecord): string {
 
 function encodeFilterColumns(
   encoder: CopyEncoder,
-  { id, operClass, state, zip, cityKey }: FilterValues,
+  { columns }: LicenseJoin,
+  rowIndex: number,
+  entity: FccRecord,
+  cityKey: string,
 ): void {
-  encoder.writeInteger(id);
-  encoder.writeText(operClass);
-  encoder.writeText(state);
-  encoder.writeText(zip);
+  encoder.writeInteger(columns.id.get(rowIndex));
+  columns.operClass.writeText(rowIndex, encoder);
+  encoder.writeText(entity.getCode(EN.state).slice(0, STATE_LENGTH));
+  entity.writeText(EN.zip, encoder, ZIP_LENGTH);
   encoder.writeText(cityKey);
 }
 
@@ -91,23 +86,18 @@ function createLicenseEncoder(licenses: CopyEncoder, names: CopyEncoder) {
   return (join: LicenseJoin, rowIndex: number, entity: FccRecord): void => {
     const { columns } = join;
     const isSearchable = columns.status.get(rowIndex) === 'A' && !columns.callsign.isEmpty(rowIndex);
-    const filterValues = {
-      id: columns.id.get(rowIndex),
-      operClass: columns.operClass.get(rowIndex),
-      state: entity.getCode(EN.state).slice(0, STATE_LENGTH),
-      zip: entity.getText(EN.zip).slice(0, ZIP_LENGTH),
-      cityKey: isSearchable ? buildCityKey(entity.getText(EN.city)) : '',
-    };
+    const cityKey = isSearchable ? buildCityKey(entity.getText(EN.city)) : '';
     licenses.startRow(LICENSE_COLUMNS.length);
-    encodeFilterColumns(licenses, filterValues);
+    const filtersStart = licenses.length;
+    encodeFilterColumns(licenses, join, rowIndex, entity, cityKey);
+    const filtersEnd = licenses.length;
     encodeJoinColumns(licenses, join, rowIndex);
     encodeEntityColumns(licenses, entity);
     if (!isSearchable) return;
-    for (const { key, sharedPrefixLength } of buildNameKeys(
-      entity.getText(EN.entityName) || composeName(entity),
-    )) {
+    const name = entity.getText(EN.entityName) || composeName(entity);
+    for (const { key, sharedPrefixLength } of buildNameKeys(name)) {
       names.startRow(NAME_COLUMNS.length);
-      encodeFilterColumns(names, filterValues);
+      names.writeEncodedColumns(licenses, filtersStart, filtersEnd);
       names.writeText(key);
       names.writeInteger(sharedPrefixLength);
     }

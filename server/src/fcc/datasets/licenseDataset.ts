@@ -5,17 +5,22 @@ import { copyLicenses } from './copyLicenses';
 import type { Dataset } from './Dataset';
 
 /** `qualifier` is a schema name with its dot, or empty for the served tables. */
-function buildDerivationStatements(qualifier: string): string[] {
-  return [
-    `INSERT INTO ${qualifier}superseded_licenses
-     SELECT id FROM (
-       SELECT id, row_number() OVER (PARTITION BY callsign ORDER BY ${CURRENT_LICENSE_ORDER}) AS rank
-       FROM ${qualifier}licenses WHERE ${IS_ACTIVE}
-     ) ranked WHERE rank > 1`,
-    `INSERT INTO ${qualifier}callsign_stems
-     SELECT left(callsign, -2) AS stem, ' ' || string_agg(right(callsign, 2), ' ') || ' '
-     FROM ${qualifier}licenses WHERE ${IS_ACTIVE} GROUP BY stem ORDER BY stem`,
-  ];
+function buildDerivationScript(qualifier: string): string {
+  const repeatedCallsigns = `
+    SELECT stem || ending FROM ${qualifier}callsign_stems, LATERAL (
+      SELECT ending FROM unnest(string_to_array(endings, ' ')) AS ending GROUP BY ending HAVING count(*) > 1
+    ) repeated_endings`;
+  return `
+    INSERT INTO ${qualifier}callsign_stems
+    SELECT left(callsign, -2) AS stem, string_agg(right(callsign, 2), ' ') || ' '
+    FROM ${qualifier}licenses WHERE ${IS_ACTIVE} GROUP BY stem ORDER BY stem;
+
+    INSERT INTO ${qualifier}superseded_licenses
+    WITH repeated AS (${repeatedCallsigns})
+    SELECT id FROM (
+      SELECT id, row_number() OVER (PARTITION BY callsign ORDER BY ${CURRENT_LICENSE_ORDER}) AS rank
+      FROM ${qualifier}licenses WHERE EXISTS (TABLE repeated) AND ${IS_ACTIVE} AND callsign IN (TABLE repeated)
+    ) ranked WHERE rank > 1`;
 }
 
 async function mergeChanges(client: PoolClient): Promise<number> {
@@ -34,7 +39,7 @@ async function mergeChanges(client: PoolClient): Promise<number> {
       ]),
       'DELETE FROM superseded_licenses',
       'DELETE FROM callsign_stems',
-      ...buildDerivationStatements(''),
+      buildDerivationScript(''),
     ].join(';'),
   );
   return skippedCount ?? 0;
@@ -42,7 +47,7 @@ async function mergeChanges(client: PoolClient): Promise<number> {
 
 export const licenseDataset: Dataset = {
   tables: ['license_names', 'licenses', 'superseded_licenses', 'callsign_stems'],
-  derivationStatements: buildDerivationStatements(`${STAGING_SCHEMA}.`),
+  derivationStatements: [buildDerivationScript(`${STAGING_SCHEMA}.`)],
   async countServedRecords(pool) {
     const { rows } = await pool.query<{ count: number }>('SELECT count(*)::integer FROM licenses');
     return rows[0]!.count;

@@ -5,14 +5,15 @@ const HEADER = 'PGCOPY\n\xff\r\n\0\0\0\0\0\0\0\0\0';
 const NULL_LENGTH = -1;
 const END_OF_DATA = -1;
 const MAX_ASCII_CODE = 0x7f;
-const NON_ASCII_BITS = 0x80808080;
+const NON_ASCII_BITS = 0x80808080 | 0;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** Encodes rows in the binary format of PostgreSQL's COPY, which needs no escaping and no parsing of dates. */
 export class CopyEncoder implements TextSink {
   private buffer = Buffer.alloc(2 ** 16);
   private view = new DataView(this.buffer.buffer);
-  private length = this.buffer.write(HEADER, 'latin1');
+  /** The offset of the next byte. `takeBytes` resets it. */
+  length = this.buffer.write(HEADER, 'latin1');
 
   startRow(columnCount: number): void {
     this.reserveBytes(2);
@@ -47,26 +48,19 @@ export class CopyEncoder implements TextSink {
   writeLatin1(source: DataView, start: number, end: number): void {
     const byteCount = end - start;
     this.reserveBytes(4 + byteCount);
-    const { view } = this;
-    const targetStart = this.length + 4;
-    let codeBits = 0;
-    let index = 0;
-    for (; index + 4 <= byteCount; index += 4) {
-      const codes = source.getInt32(start + index, true);
-      view.setInt32(targetStart + index, codes, true);
-      codeBits |= codes;
-    }
-    for (; index < byteCount; index++) {
-      const code = source.getUint8(start + index);
-      view.setUint8(targetStart + index, code);
-      codeBits |= code;
-    }
-    if (codeBits & NON_ASCII_BITS) {
+    if (this.copyBytes(source, start, byteCount, this.length + 4) & NON_ASCII_BITS) {
       this.writeText(Buffer.from(source.buffer, source.byteOffset + start, byteCount).toString('latin1'));
       return;
     }
-    view.setInt32(this.length, byteCount);
-    this.length = targetStart + byteCount;
+    this.view.setInt32(this.length, byteCount);
+    this.length += 4 + byteCount;
+  }
+
+  /** Repeats the columns that `source` encoded between two values of its `length`. */
+  writeEncodedColumns(source: CopyEncoder, start: number, end: number): void {
+    this.reserveBytes(end - start);
+    this.copyBytes(source.view, start, end - start, this.length);
+    this.length += end - start;
   }
 
   writeTrailer(): void {
@@ -78,6 +72,24 @@ export class CopyEncoder implements TextSink {
     const bytes = Buffer.from(this.buffer.subarray(0, this.length));
     this.length = 0;
     return bytes;
+  }
+
+  /** Faster than `Buffer.copy` for a few dozen bytes. Returns the bitwise OR of the words that it copied. */
+  private copyBytes(source: DataView, sourceStart: number, byteCount: number, targetStart: number): number {
+    const { view } = this;
+    let bits = 0;
+    let index = 0;
+    for (; index + 4 <= byteCount; index += 4) {
+      const word = source.getInt32(sourceStart + index, true);
+      view.setInt32(targetStart + index, word, true);
+      bits |= word;
+    }
+    for (; index < byteCount; index++) {
+      const byte = source.getUint8(sourceStart + index);
+      view.setUint8(targetStart + index, byte);
+      bits |= byte;
+    }
+    return bits;
   }
 
   private reserveBytes(byteCount: number): void {

@@ -38,6 +38,6 @@ export async function indexStagingTables(
   await Promise.all(Array.from({ length: CONNECTION_COUNT }, drainQueue)).finally(() => queue.splice(0));
   const qualifiedTables = tables.map((table) => `${STAGING_SCHEMA}.${table}`);
   await runStagingTransaction(session, (client) =>
-    client.query(`SET LOCAL default_statistics_target = 20; ANALYZE ${qualifiedTables.join(', ')}`),
+    client.query(`SET LOCAL default_statistics_target = 10; ANALYZE ${qualifiedTables.join(', ')}`),
   );
 }

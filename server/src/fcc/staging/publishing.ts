@@ -28,7 +28,7 @@ export async function runPublishingTransaction<Result>(
 ): Promise<Result> {
   for (let attemptCount = 0; attemptCount < MAX_LOCK_ATTEMPT_COUNT; attemptCount++) {
     try {
-      await lockClient.query(`BEGIN; SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS}`);
+      await lockClient.query(`BEGIN; SET LOCAL jit = off; SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS}`);
       const result = await operation(lockClient);
       signal?.throwIfAborted();
       await lockClient.query('COMMIT');

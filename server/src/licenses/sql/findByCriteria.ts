@@ -8,9 +8,13 @@ import { getPrefixUpperBound, IS_ACTIVE, IS_NOT_SUPERSEDED, selectSummariesByIds
 /** Adds a query parameter and returns its placeholder. */
 type BindValue = (value: string | number) => string;
 
+function buildPrefixCondition(expression: string, prefix: string, bindValue: BindValue): string {
+  return `${expression} BETWEEN ${bindValue(prefix)} AND ${bindValue(getPrefixUpperBound(prefix))}`;
+}
+
 function buildNameConditions([firstWord = '', ...otherWords]: string[], bindValue: BindValue): string[] {
   return [
-    `name_key >= ${bindValue(firstWord)} AND name_key < ${bindValue(getPrefixUpperBound(firstWord))}`,
+    buildPrefixCondition('name_key', firstWord, bindValue),
     `shared_prefix_length < ${bindValue(firstWord.length)}`,
     ...[...new Set(otherWords)].map((word) => {
       // Each typed word needs a word of its own: "j john" needs two that start with J.
@@ -28,7 +32,30 @@ function buildCityCondition(cityKey: string, bindValue: BindValue): string {
   return `city_key BETWEEN ${key} AND (SELECT CASE WHEN ${isWholeCity} THEN ${key} ELSE ${bindValue(getPrefixUpperBound(cityKey))} END)`;
 }
 
-/** Reads, in its own order, the index of the most selective field given. That index holds all the other fields. */
+/** Returns the scan of the index of the most selective field given. That index holds all the other fields. */
+function planScan(
+  nameWords: string[] | undefined,
+  cityKey: string | undefined,
+  exactValues: [string, string][],
+  bindValue: BindValue,
+) {
+  if (nameWords)
+    return {
+      table: 'license_names',
+      order: 'name_key, id',
+      conditions: buildNameConditions(nameWords, bindValue),
+    };
+  const [column, value = ''] = exactValues[0] ?? [];
+  if (!column || (cityKey && column !== 'zip'))
+    return { table: 'licenses', order: 'city_key, callsign', conditions: [IS_ACTIVE] };
+  const indexKey = `${column} || callsign`;
+  return {
+    table: 'licenses',
+    order: cityKey ? 'city_key, callsign' : indexKey,
+    conditions: [IS_ACTIVE, buildPrefixCondition(indexKey, value, bindValue)],
+  };
+}
+
 export async function findByCriteria(
   pool: Pool,
   { name, city, state, zip, operClass }: SearchCriteria,
@@ -38,23 +65,23 @@ export async function findByCriteria(
   const nameWords = name ? parseNameQuery(name) : undefined;
   const cityKey = city ? buildCityKey(city) : undefined;
   if (nameWords?.length === 0 || cityKey === '') return [];
+  const exactValues = Object.entries({
+    zip: zip ?? '',
+    state: state ?? '',
+    oper_class: operClass ? getOperatorClassCode(operClass) : '',
+  }).filter(([, value]) => value);
 
   const values: (string | number)[] = [];
   const bindValue: BindValue = (value) => `$${values.push(value)}`;
-  const conditions = [
-    ...(nameWords ? buildNameConditions(nameWords, bindValue) : [IS_ACTIVE]),
-    zip && `zip = ${bindValue(zip)}`,
-    cityKey && buildCityCondition(cityKey, bindValue),
-    state && `state = ${bindValue(state)}`,
-    operClass && `oper_class = ${bindValue(getOperatorClassCode(operClass))}`,
+  const { table, order, conditions } = planScan(nameWords, cityKey, exactValues, bindValue);
+  conditions.push(
+    ...exactValues.map(([column, value]) => `${column} = ${bindValue(value)}`),
     IS_NOT_SUPERSEDED,
-  ];
-  const [table, order] = nameWords
-    ? ['license_names', 'name_key, id']
-    : ['licenses', cityKey ? 'city_key, callsign' : 'callsign'];
+  );
+  if (cityKey) conditions.push(buildCityCondition(cityKey, bindValue));
   const { rows } = await pool.query<LicenseSummary>(
     selectSummariesByIds(
-      `SELECT id FROM ${table} WHERE ${conditions.filter(Boolean).join(' AND ')}
+      `SELECT id FROM ${table} WHERE ${conditions.join(' AND ')}
        ORDER BY ${order} LIMIT ${bindValue(limit)} OFFSET ${bindValue(offset)}`,
     ),
     values,
