@@ -3,8 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../ui/Button';
+import { CallsignField } from '../../ui/CallsignField';
 import { IconButton } from '../../ui/IconButton';
-import { TextField, type TextFieldProps } from '../../ui/TextField';
+import type { TextFieldProps } from '../../ui/TextField';
 
 interface GridFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'autoFocus'> {
   grid: string | null;
@@ -38,11 +39,8 @@ export function GridField({ grid, onChange, ...fieldProps }: GridFieldProps) {
   }
 
   return (
-    <TextField
+    <CallsignField
       variant="callsign"
-      autoCapitalize="characters"
-      autoComplete="off"
-      spellCheck={false}
       enterKeyHint="done"
       submitBehavior="submit"
       value={text}

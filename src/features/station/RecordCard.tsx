@@ -1,6 +1,5 @@
 import {
   isDxRecord,
-  spellCallsign,
   type LicenseRecord,
   type ParsedCallsign,
   type StationRecord,
@@ -21,6 +20,7 @@ import { useAppNavigation } from '../routes';
 import { LotwRow } from './LotwRow';
 import { formatRecordCredit, listRecordFields } from './recordFields';
 import { getDisplayedCallsign } from './stationCallsign';
+import { useMountStage } from './useMountStage';
 
 function TrusteeRow({ callsign, name }: NonNullable<LicenseRecord['trustee']>) {
   const navigation = useAppNavigation();
@@ -43,6 +43,20 @@ function TrusteeRow({ callsign, name }: NonNullable<LicenseRecord['trustee']>) {
   );
 }
 
+function LicenseLinks({ record }: { record: LicenseRecord }) {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      {record.trustee && <TrusteeRow {...record.trustee} />}
+      <LinkRow
+        title="Callsign history"
+        subtitle="Every holder, dates and applications"
+        onPress={() => navigation.push('CallsignResearch', { callsign: record.callsign })}
+      />
+    </>
+  );
+}
+
 export const RecordCard = memo(function RecordCard({
   query,
   record,
@@ -50,23 +64,17 @@ export const RecordCard = memo(function RecordCard({
   query: ParsedCallsign;
   record: StationRecord;
 }) {
-  const navigation = useAppNavigation();
+  // The last rows are below a phone's first screenful.
+  const hasPainted = useMountStage(1, true) === 1;
   return (
     <Card testID="record-card" title={isDxRecord(record) ? 'Callbook' : 'License'}>
       <View style={[layout.bottomBorder, styles.fields]}>
         {listRecordFields(query, record).map(({ label, value, isMonospace, accessibleValue }) => (
           <DetailRow key={label} {...{ label, value, isMonospace, accessibleValue }} />
         ))}
-        <LotwRow callsign={getDisplayedCallsign(query, record)} />
+        {hasPainted && <LotwRow callsign={getDisplayedCallsign(query, record)} />}
       </View>
-      {!isDxRecord(record) && record.trustee && <TrusteeRow {...record.trustee} />}
-      {!isDxRecord(record) && (
-        <LinkRow
-          title="Callsign history"
-          subtitle="Every holder, dates and applications"
-          onPress={() => navigation.push('CallsignResearch', { callsign: record.callsign })}
-        />
-      )}
+      {hasPainted && !isDxRecord(record) && <LicenseLinks record={record} />}
       <AppText variant="caption" tone="muted">
         {formatRecordCredit(record)}
       </AppText>

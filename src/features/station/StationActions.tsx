@@ -9,6 +9,7 @@ import { useDeviceStore, useFavorite } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
 import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
+import { AccentProvider } from '../../ui/tone';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { formatShareText } from './shareText';
 import { getDisplayedCallsign } from './stationCallsign';
@@ -60,10 +61,12 @@ function ShareButton({ query, record }: StationActionsProps) {
 
 export function StationActions(props: StationActionsProps) {
   return (
-    <View style={styles.actions}>
-      <FavoriteButton {...props} />
-      <ShareButton {...props} />
-    </View>
+    <AccentProvider mode={props.query.mode}>
+      <View style={styles.actions}>
+        <FavoriteButton {...props} />
+        <ShareButton {...props} />
+      </View>
+    </AccentProvider>
   );
 }
 

@@ -36,6 +36,9 @@ export function StationDetail({ query }: { query: StationQuery }) {
     locateStation({ isAwayFromHome, record, prefixInfo, typedGrid }),
   );
 
+  // Content that a prompt answer would replace at once is not shown, because it would only flicker.
+  const isAnswerImminent = result.status === 'loading' && !lookup.isSlow;
+  const isStoredRecord = result.status !== 'found' && result.fallback?.source === 'device';
   const isAwaitingRecord = result.status === 'loading' && !record;
   const isLicenseMissing = mode === 'US' && (result.status === 'notFound' || (!record && !isAwaitingRecord));
   return (
@@ -43,17 +46,13 @@ export function StationDetail({ query }: { query: StationQuery }) {
       <CallsignHeading callsign={callsign} />
       <LookupNotice query={query} lookup={lookup} />
       {record && (
-        <StationIdentity
-          query={query}
-          record={record}
-          isStoredRecord={result.status !== 'found' && result.fallback?.source === 'device'}
-        />
+        <StationIdentity query={query} record={record} isStoredRecord={isStoredRecord && !isAnswerImminent} />
       )}
       <StationLocation {...{ query, record, stationPosition, typedGrid }} onTypedGridChange={setTypedGrid} />
       <PathPanel stationPosition={stationPosition} isProvisional={isAwaitingRecord} />
       {isLicenseMissing && isUsCallsign(baseCallsign) && <EndedLicenseNotice callsign={baseCallsign} />}
       {mode === 'US' && result.status === 'notFound' && <NearMisses callsign={baseCallsign} />}
-      <DeferredSections {...{ callsign, stationPosition }} canMount={!isAwaitingRecord || lookup.isSlow}>
+      <DeferredSections {...{ callsign, stationPosition }} canMount={record !== null || !isAnswerImminent}>
         {record && <RecordCard query={query} record={record} />}
       </DeferredSections>
     </ScrollContent>

@@ -2,9 +2,9 @@ import {
   DAY_MS,
   formatCalendarDate,
   formatRecordLocation,
+  formatUtcDateTime,
   isDxRecord,
   spellCallsign,
-  toCalendarDate,
   type ParsedCallsign,
   type StationRecord,
 } from '@callsign-lookup/core';
@@ -17,6 +17,9 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 import { LicenseTermBadge } from '../vanity/LicenseTermBadge';
 import { formatLicenseClass } from './recordFields';
 import { isFormerCallsign } from './stationCallsign';
+
+/** A longer name gets a smaller font, so that the heading and the distance stay in the first screenful. */
+const MAX_TITLE_LENGTH = 48;
 
 interface StationIdentityProps {
   query: ParsedCallsign;
@@ -50,7 +53,12 @@ export function StationIdentity({ query, record, isStoredRecord }: StationIdenti
   useAnnouncement([spellCallsign(record.callsign), name, location].filter(Boolean).join(', '));
   return (
     <View style={layout.tightStack}>
-      <AppText selectable testID="station-name" variant="title" tone={record.name ? 'primary' : 'muted'}>
+      <AppText
+        selectable
+        testID="station-name"
+        variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        tone={record.name ? 'primary' : 'muted'}
+      >
         {name}
       </AppText>
       {record.callsign !== query.callsign && (
@@ -71,7 +79,7 @@ export function StationIdentity({ query, record, isStoredRecord }: StationIdenti
           <Badge tone="warning" label={`FCC data ${formatCalendarDate(record.sourceDate)}`} />
         )}
         {(isStoredRecord || isOlderThanOneDay) && (
-          <Badge tone="warning" label={`Cached ${formatCalendarDate(toCalendarDate(record.fetchedAt))}`} />
+          <Badge tone="warning" label={`Cached ${formatUtcDateTime(record.fetchedAt)}`} />
         )}
       </View>
     </View>

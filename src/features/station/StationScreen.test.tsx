@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@callsign-lookup/core';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createLicenseServiceBody } from '../../../test/support/licenseServiceBodies';
@@ -33,7 +34,10 @@ const FCC_RESPONSE = {
 const createErrorResponse = (error, status) => () => new Response(JSON.stringify({ error }), { status });
 const createLocatedPlatform = () => createTestPlatform({ location: createTestLocation(SEATTLE) });
 const listHistory = (platform) => createDeviceStore(platform).history.list();
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
 
 /** `responses` is keyed by `license` or by the server route's first segment, and can change during a test. */
 async function openStation(params, responses = {}, platform = createTestPlatform()) {
@@ -46,7 +50,7 @@ async function openStation(params, responses = {}, platform = createTestPlatform
 
 async function submitGrid(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
+  await fireEventAsync(screen.getByLabelText(label), 'submitEditing');
 }
 
 function expectRecordRows(rows) {
@@ -54,6 +58,7 @@ function expectRecordRows(rows) {
     expect(screen.getByTestId('record-card')).toHaveTextContent(label + value, { exact: false });
 }
 
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 describe('a US record', () => {
@@ -105,7 +110,7 @@ describe('a US record', () => {
       params: { callsign: 'K9ZZQ' },
     });
     await act(async () => navigation.goBack());
-    await pressButton(/^Trustee.*Ashgrove, Robin/);
+    await pressButton(/Ashgrove, Robin/);
     expect(navigation.getCurrentRoute().params).toEqual({ callsign: 'K1ABC', mode: 'US' });
   });
 
@@ -177,7 +182,7 @@ describe('a DX record', () => {
       { callsign: 'DL1XZZ' },
       { dx: createDxRecord({ fetchedAt: Date.parse('2027-01-02') }) },
     );
-    expect(await screen.findByText('Cached Jan 2, 2027')).toBeOnTheScreen();
+    expect(await screen.findByText('Cached Jan 2, 2027 00:00 UTC')).toBeOnTheScreen();
   });
 });
 
@@ -270,7 +275,7 @@ describe('a stored record', () => {
   test('answers offline for 24 hours without a request, and its age does not restart', async () => {
     const platform = createOfflinePlatform(23 * HOUR_MS, cacheRecord);
     const { fetchMock } = await openStation({ callsign: 'K9ZZQ' }, {}, platform);
-    expect(screen.getByText('Cached Jan 7, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Cached Jan 7, 2027 11:00 UTC')).toBeOnTheScreen();
     expect(screen.queryByText("You're offline")).toBeNull();
     await waitFor(() => expect(listHistory(platform)).toHaveLength(1));
     expect(fetchMock).not.toHaveBeenCalled();
@@ -298,14 +303,14 @@ describe('a stored record', () => {
     expect(screen.getByText('PAT SAMPLE')).toBeOnTheScreen();
     failRequest(undefined);
     await screen.findByText('Lookup service unavailable');
-    expect(screen.getByText('Cached Jan 7, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Cached Jan 7, 2027 11:00 UTC')).toBeOnTheScreen();
   });
 
   test('of a favorite never expires, and an answer refreshes it', async () => {
     const platform = createOfflinePlatform(400 * DAY_MS, starRecord);
     await openStation({ callsign: 'K9ZZQ' }, { license: createLicenseServiceBody() }, platform);
     expect(screen.getByText('OLD NAME')).toBeOnTheScreen();
-    expect(screen.getByText('Cached Jan 7, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Cached Jan 7, 2027 11:00 UTC')).toBeOnTheScreen();
     await act(async () => platform.network.setIsOnline(true));
     await screen.findByText('PAT SAMPLE');
     expect(createDeviceStore(platform).favorites.get('US', 'K9ZZQ').snapshot.name).toBe('PAT SAMPLE');
@@ -339,6 +344,17 @@ describe("the server's FCC copy", () => {
     await screen.findByText('PAT SAMPLE');
     expect(screen.queryByText('FCC data Jan 6, 2027')).toBeNull();
   });
+});
+
+test('an answer that arrives under a later lookup does not precede it in the history', async () => {
+  let sendAnswer;
+  const responses = { license: new Promise((resolve) => (sendAnswer = resolve)), dx: createDxRecord() };
+  const { navigation, platform } = await openStation({ callsign: 'K9ZZQ' }, responses);
+  await act(async () => navigation.dispatch(StackActions.push('Station', { callsign: 'DL1XZZ' })));
+  await screen.findByRole('button', { name: /full-screen map/ });
+  sendAnswer(createLicenseServiceBody());
+  await screen.findByText('Callsign history', { includeHiddenElements: true });
+  expect(listHistory(platform)[0].callsign).toBe('DL1XZZ');
 });
 
 test('a slow answer does not replace a later lookup', async () => {

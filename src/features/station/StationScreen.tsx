@@ -5,15 +5,21 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { AccentProvider } from '../../ui/tone';
 import { InputCorrections } from '../home/InputCorrections';
 import type { ScreenProps } from '../routes';
+import { VFO_LABELS } from './lookupMessages';
 import { StationDetail } from './StationDetail';
 import { parseStationQuery } from './stationQuery';
+
+export function getStationOptions({ route }: Pick<ScreenProps<'Station'>, 'route'>): { title: string } {
+  const query = parseStationQuery(route.params.callsign, route.params.mode);
+  return { title: query ? VFO_LABELS[query.mode] : 'Station' };
+}
 
 export function StationScreen({ navigation, route }: ScreenProps<'Station'>) {
   const { callsign: callsignText, mode: modeText } = route.params;
   const query = useMemo(() => parseStationQuery(callsignText, modeText), [callsignText, modeText]);
 
   useEffect(() => {
-    if (!query) navigation.setOptions({ title: 'Station', headerRight: undefined });
+    if (!query) navigation.setOptions({ headerTitle: undefined, headerRight: undefined });
     // The screens above this one read their accent from its `mode` parameter.
     else if (query.mode !== modeText) navigation.setParams({ mode: query.mode });
   }, [navigation, query, modeText]);

@@ -1,13 +1,15 @@
 import type { StationRecord } from '@callsign-lookup/core';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { typography } from '../../ui/tokens';
-import { AccentProvider } from '../../ui/tone';
 import { useAppNavigation } from '../routes';
-import { VFO_LABELS } from './lookupMessages';
+import { scheduleAfterPaint } from './scheduleAfterPaint';
 import { StationActions } from './StationActions';
 import { getDisplayedCallsign } from './stationCallsign';
 import type { StationQuery } from './stationQuery';
+
+/** The number of characters that fit between the header's buttons on a 320 pt screen. */
+const MAX_TITLE_LENGTH = 12;
 
 /**
  * Puts the star and share actions in the navigator's header, and the callsign too once it has scrolled out of view.
@@ -16,19 +18,18 @@ import type { StationQuery } from './stationQuery';
 export function useStationHeader(query: StationQuery, record: StationRecord | null): ScrollViewProps {
   const navigation = useAppNavigation();
   const [isCallsignHidden, setIsCallsignHidden] = useState(false);
-  const title = isCallsignHidden ? getDisplayedCallsign(query, record) : VFO_LABELS[query.mode];
+  const callsign =
+    query.callsign.length > MAX_TITLE_LENGTH ? query.baseCallsign : getDisplayedCallsign(query, record);
+  const headerTitle = isCallsignHidden ? callsign : undefined;
 
-  useLayoutEffect(() => {
-    const renderActions = (stationRecord: StationRecord) => (
-      <AccentProvider mode={query.mode}>
-        <StationActions query={query} record={stationRecord} />
-      </AccentProvider>
-    );
-    navigation.setOptions({ title, headerRight: record ? () => renderActions(record) : undefined });
-  }, [navigation, title, query, record]);
+  useEffect(() => {
+    const headerRight = record ? () => <StationActions query={query} record={record} /> : undefined;
+    // New options re-render the navigator, which must not delay the screen's text.
+    return scheduleAfterPaint(() => navigation.setOptions({ headerTitle, headerRight }));
+  }, [navigation, headerTitle, query, record]);
 
   return {
-    scrollEventThrottle: 100,
+    scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }) =>
       setIsCallsignHidden(nativeEvent.contentOffset.y > typography.display.lineHeight),
   };
