@@ -49,6 +49,13 @@ test('a callsign without a license is not in the records', () => {
   expect(computeAssignmentState(undefined, TODAY)).toBe('notInRecords');
 });
 
+test('an active license is withheld for two years and a day, for every expiry date of a leap cycle', () => {
+  const expiryDates = Array.from({ length: 1_461 }, (_, dayCount) => addDays(TODAY, dayCount));
+  expect(expiryDates.map((date) => estimateReassignmentDate(createDates('A', date), TODAY))).toEqual(
+    expiryDates.map((date) => addDays(addYears(date, 2), 1)),
+  );
+});
+
 test('a reassignment date is always in the future', () => {
   const date = fc.option(fc.integer({ min: -5_000, max: 5_000 }).map((dayCount) => addDays(TODAY, dayCount)));
   const license = fc

@@ -23,7 +23,11 @@ export function hasLicenseEnded(status: LicenseStatus): boolean {
 }
 
 function computeDayAfterWaitingPeriod(startDate: CalendarDate | null): CalendarDate | null {
-  return startDate && addDays(addYears(startDate, WAITING_PERIOD_YEARS), 1);
+  if (startDate === null) return null;
+  const endDate = addYears(startDate, WAITING_PERIOD_YEARS);
+  const day = Number(endDate.slice(8));
+  // A search sorts thousands of these dates, and only the last days of a month need the slower `addDays`.
+  return day < 28 ? endDate.slice(0, 8) + String(day + 1).padStart(2, '0') : addDays(endDate, 1);
 }
 
 /** Returns the first day after each period for which the license withholds its callsign. */

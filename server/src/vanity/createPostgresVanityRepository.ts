@@ -28,6 +28,17 @@ export function createPostgresVanityRepository(pool: Pool): VanityRepository {
   return {
     findArchiveTime: (dataset) => findArchiveTime(pool, dataset),
 
+    async filterInactiveCallsigns(callsigns) {
+      const { rows } = await pool.query<{ stem: string; endings: string }>(
+        'SELECT stem, endings FROM callsign_stems WHERE stem = ANY ($1)',
+        [[...new Set(callsigns.map((callsign) => callsign.slice(0, -2)))]],
+      );
+      const endingsByStem = new Map(rows.map(({ stem, endings }) => [stem, endings]));
+      return callsigns.filter(
+        (callsign) => !endingsByStem.get(callsign.slice(0, -2))?.includes(callsign.slice(-2)),
+      );
+    },
+
     async findCurrentLicenses(callsigns) {
       const { rows } = await pool.query<LicenseDates & { callsign: string }>(FIND_CURRENT_LICENSES, [
         callsigns.join(' '),

@@ -4,6 +4,7 @@ import {
   estimateReassignmentDate,
   VANITY_PAGE_SIZE,
   type CalendarDate,
+  type LicenseDates,
   type VanityCallsign,
   type VanitySearchQuery,
   type VanitySearchResponse,
@@ -30,33 +31,48 @@ export async function searchCallsigns(
   { state: stateFilter, sort, page }: VanitySearchQuery,
   today: CalendarDate,
 ): Promise<SearchPage> {
-  const currentLicenses = await repository.findCurrentLicenses(callsigns);
-  const getReassignmentDate = (callsign: string) => {
-    const license = currentLicenses.get(callsign);
-    return license ? estimateReassignmentDate(license, today) : null;
-  };
+  // An active callsign is assigned whatever its dates, so they are read only to sort by them or to show them.
+  const sortsAssignedByDate = sort === 'date' && (stateFilter ?? 'assigned') === 'assigned';
+  const inspectedCallsigns = sortsAssignedByDate
+    ? callsigns
+    : await repository.filterInactiveCallsigns(callsigns);
+  const inspectedLicenses = await repository.findCurrentLicenses(inspectedCallsigns);
+  const statesByCallsign = new Map(
+    inspectedCallsigns.map((callsign) => [
+      callsign,
+      computeAssignmentState(inspectedLicenses.get(callsign), today),
+    ]),
+  );
 
   const stateCounts = { assigned: 0, waiting: 0, notInRecords: 0 };
   let matches: string[] = [];
   for (const callsign of callsigns) {
-    const state = computeAssignmentState(currentLicenses.get(callsign), today);
+    const state = statesByCallsign.get(callsign) ?? 'assigned';
     stateCounts[state]++;
     if (stateFilter === undefined || state === stateFilter) matches.push(callsign);
   }
+  const getReassignmentDate = (license?: LicenseDates) =>
+    license ? estimateReassignmentDate(license, today) : null;
   if (sort === 'morseWeight') matches = sortByKey(matches, computeMorseWeight);
   if (sort === 'date')
-    matches = sortByKey(matches, (callsign) => getReassignmentDate(callsign) ?? ABSENT_DATE_KEY);
+    matches = sortByKey(
+      matches,
+      (callsign) => getReassignmentDate(inspectedLicenses.get(callsign)) ?? ABSENT_DATE_KEY,
+    );
 
   const pageCallsigns = matches.slice((page - 1) * VANITY_PAGE_SIZE, page * VANITY_PAGE_SIZE);
-  const requestCounts = await repository.countPendingRequests(pageCallsigns);
+  const [pageLicenses, requestCounts] = await Promise.all([
+    sortsAssignedByDate ? inspectedLicenses : repository.findCurrentLicenses(pageCallsigns),
+    repository.countPendingRequests(pageCallsigns),
+  ]);
   const results = pageCallsigns.map((callsign): VanityCallsign => {
-    const license = currentLicenses.get(callsign);
+    const license = pageLicenses.get(callsign);
     const state = computeAssignmentState(license, today);
     return {
       callsign,
       state,
       expiryDate: license && state === 'assigned' ? license.expiryDate : null,
-      reassignmentDate: getReassignmentDate(callsign),
+      reassignmentDate: getReassignmentDate(license),
       morseWeight: computeMorseWeight(callsign),
       pendingApplicationCount: requestCounts
         .filter((requestCount) => requestCount.callsign === callsign)
