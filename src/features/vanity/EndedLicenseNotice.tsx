@@ -1,8 +1,7 @@
 import { hasLicenseEnded } from '@callsign-lookup/core';
 import { Card } from '../../ui/Card';
-import { LinkRow } from '../../ui/LinkRow';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useAppNavigation } from '../routes';
+import { CallsignHistoryLink } from './CallsignHistoryLink';
 import { HolderEntry } from './HolderEntry';
 import { LicenseTermBadge } from './LicenseTermBadge';
 import { useLicenseHistory } from './queries';
@@ -12,7 +11,6 @@ const TITLE = 'This call has an ended license';
 
 /** Shows the last license of a callsign that has no current one. Renders nothing while there is none to show. */
 export function EndedLicenseNotice({ callsign }: { callsign: string }) {
-  const navigation = useAppNavigation();
   const lastLicense = useLicenseHistory(callsign).data?.licenses[0];
   const today = useFccDate();
   // The FCC keeps an expired license active during its grace period, when the license service may omit it.
@@ -25,11 +23,7 @@ export function EndedLicenseNotice({ callsign }: { callsign: string }) {
     <Card title={TITLE}>
       <HolderEntry license={lastLicense} />
       {!hasLicenseEnded(lastLicense.status) && <LicenseTermBadge expiryDate={lastLicense.expiryDate} />}
-      <LinkRow
-        title="Callsign history"
-        subtitle="Every holder, dates and applications"
-        onPress={() => navigation.push('CallsignResearch', { callsign })}
-      />
+      <CallsignHistoryLink callsign={callsign} />
     </Card>
   );
 }

@@ -1,18 +1,13 @@
 import { formatCalendarDate, hasLicenseEnded, type LicenseDetail } from '@callsign-lookup/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
-import { CallsignText } from '../../ui/CallsignText';
-import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
-import { Touchable } from '../../ui/Touchable';
-import { useAppNavigation } from '../routes';
 import { describeLicenseStatus } from './describeLicenseStatus';
+import { StationLink } from './StationLink';
 
 /** One license: its holder, term and status, and a link to the callsign that replaced it. */
 export function HolderEntry({ license }: { license: LicenseDetail }) {
-  const navigation = useAppNavigation();
   const { name, operClass, city, state, grantDate, expiryDate, status, successorCallsign } = license;
   const location = [city, state].filter(Boolean).join(', ');
   return (
@@ -36,18 +31,7 @@ export function HolderEntry({ license }: { license: LicenseDetail }) {
           )}
         </View>
       </View>
-      {successorCallsign !== null && (
-        <Touchable
-          style={layout.row}
-          onPress={() => navigation.push('Station', { callsign: successorCallsign, mode: 'US' })}
-        >
-          <View style={[layout.wrappingRow, layout.fill]}>
-            <AppText>Moved to</AppText>
-            <CallsignText callsign={successorCallsign} />
-          </View>
-          <Icon icon={ChevronRight} tone="muted" />
-        </Touchable>
-      )}
+      {successorCallsign !== null && <StationLink label="Moved to" callsign={successorCallsign} />}
     </View>
   );
 }

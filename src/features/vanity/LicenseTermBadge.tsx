@@ -24,16 +24,19 @@ function listTermLabels(expiryDate: CalendarDate, today: CalendarDate): string[]
   }
 }
 
+interface LicenseTermBadgeProps {
+  expiryDate: CalendarDate | null;
+  /** Omits the row around the badges, so that they wrap with the other items of the parent's row. */
+  isInline?: boolean;
+}
+
 /** Flags a license that is in its renewal window or has expired. Renders nothing otherwise. */
-export function LicenseTermBadge({ expiryDate }: { expiryDate: CalendarDate | null }) {
+export function LicenseTermBadge({ expiryDate, isInline = false }: LicenseTermBadgeProps) {
   const today = useFccDate();
   const labels = expiryDate === null ? [] : listTermLabels(expiryDate, today);
   if (labels.length === 0) return null;
-  return (
-    <View style={[layout.wrappingRow, layout.shrink]}>
-      {labels.map((label) => (
-        <Badge key={label} label={label} tone={label === EXPIRED_LABEL ? 'error' : 'warning'} />
-      ))}
-    </View>
-  );
+  const badges = labels.map((label) => (
+    <Badge key={label} label={label} tone={label === EXPIRED_LABEL ? 'error' : 'warning'} />
+  ));
+  return isInline ? badges : <View style={layout.wrappingRow}>{badges}</View>;
 }

@@ -1,0 +1,36 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { CallsignText } from '../../ui/CallsignText';
+import { Icon } from '../../ui/Icon';
+import { layout } from '../../ui/layout';
+import { Touchable } from '../../ui/Touchable';
+import { useAppNavigation } from '../routes';
+
+interface StationLinkProps {
+  /** The text before the callsign. */
+  label: string;
+  callsign: string;
+  name?: string | null;
+}
+
+/** A row that opens Station Detail for a related US callsign. */
+export function StationLink({ label, callsign, name = null }: StationLinkProps) {
+  const navigation = useAppNavigation();
+  return (
+    <Touchable style={layout.row} onPress={() => navigation.push('Station', { callsign, mode: 'US' })}>
+      <View style={layout.fill}>
+        <View style={layout.wrappingRow}>
+          <AppText>{label}</AppText>
+          <CallsignText callsign={callsign} />
+        </View>
+        {name !== null && (
+          <AppText variant="small" tone="secondary">
+            {name}
+          </AppText>
+        )}
+      </View>
+      <Icon icon={ChevronRight} tone="muted" />
+    </Touchable>
+  );
+}
