@@ -1,5 +1,5 @@
 /** A record of HamQTH's v2 callbook. Every field but `callsign` can be absent or `null`. */
-export type HamQthStation = { callsign: string } & Record<string, unknown>;
+type HamQthStation = { callsign: string } & Record<string, unknown>;
 
 type StationRow = [
   callsign: string,

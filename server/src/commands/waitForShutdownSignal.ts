@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Below the 10 s after which container runtimes send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 9_000;
@@ -11,9 +11,9 @@ export async function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   const signal = await new Promise<NodeJS.Signals>((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
-  setTimeout(() => {
+  void sleep(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false }).then(() => {
     console.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms of ${signal}`);
     process.exit(1);
-  }, SHUTDOWN_TIMEOUT_MS).unref();
+  });
   return signal;
 }

@@ -181,7 +181,7 @@ describe('country file', () => {
   test.each([
     ['HTML', '<html>Maintenance</html>', 'line 1'],
     ['a file that ends inside a row', NEWER_COUNTRY_CSV.slice(0, -10), 'line'],
-    ['a file that ends after a row', NEWER_COUNTRY_CSV.replace(/[^\n]*\n$/, ''), 'incomplete'],
+    ['a file that ends after a row', NEWER_COUNTRY_CSV.split('\n').slice(0, -2).join('\n'), 'incomplete'],
     ['an older release', renderCountryFile('2020-01-01'), 'is older than'],
     ['a release with a mistyped year', renderCountryFile('2206-01-01'), 'in the future'],
     ['an oversized body', 'x'.repeat(3_000_000), 'exceeds 2097152 bytes'],
