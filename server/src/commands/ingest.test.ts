@@ -59,7 +59,7 @@ test('loads a URL and prints a summary', async () => {
   const exitCode = await command.exitCode;
   await server.close();
   expect(command.getOutput().split('\n')).toEqual([
-    'Loaded 1 licenses from the weekly archive of Oct 5, 2025 13:07 UTC',
+    'Loaded 1 license from the weekly archive of Oct 5, 2025 13:07 UTC',
     expect.stringMatching(/^Time: [\d.]+ s\. Peak memory: \d+ MB\. Malformed rows: 1\.$/),
     'Warning: HD.dat line 2: has 3 fields instead of 59',
     '',

@@ -46,8 +46,9 @@ function formatSummary({
   warnings,
 }: IngestSummary): string {
   const peakMemoryMb = (process.resourceUsage().maxRSS * 1024) / 1e6;
+  const noun = recordCount === 1 ? dataset.slice(0, -1) : dataset;
   return [
-    `Loaded ${recordCount.toLocaleString('en-US')} ${dataset} from the ${period} archive of ${formatUtcDateTime(createdAt)}`,
+    `Loaded ${recordCount.toLocaleString('en-US')} ${noun} from the ${period} archive of ${formatUtcDateTime(createdAt)}`,
     `Time: ${process.uptime().toFixed(1)} s. Peak memory: ${peakMemoryMb.toFixed(0)} MB. Malformed rows: ${malformedCount}.`,
     ...warnings.map((warning) => `Warning: ${warning}`),
   ].join('\n');

@@ -47,6 +47,8 @@ async function loadIfNewer(
     const summary = (!servedTime || archive.createdAt > servedTime) && (await loadArchive(context, archive));
     if (summary)
       logger[summary.warnings.length > 0 ? 'warn' : 'info']({ fileName, ...summary }, 'FCC archive loaded');
+    else
+      logger.info({ fileName, createdAt: archive.createdAt }, 'FCC archive skipped: not newer than the data');
   } catch (error) {
     if (error instanceof RefusedArchiveError) await saveValidators(pool, fileName, headers);
     throw error;
