@@ -74,7 +74,7 @@ export function StationIdentity({ query, record, isStoredRecord }: StationIdenti
         {listBadgeLabels(query, record).map((label) => (
           <Badge key={label} label={label} />
         ))}
-        {!isDxRecord(record) && <LicenseTermBadge expiryDate={record.expiryDate} />}
+        {!isDxRecord(record) && <LicenseTermBadge isInline expiryDate={record.expiryDate} />}
         {!isDxRecord(record) && record.sourceDate !== null && (
           <Badge tone="warning" label={`FCC data ${formatCalendarDate(record.sourceDate)}`} />
         )}
