@@ -33,13 +33,9 @@ export function encodeTile(tile: Tile, levelIndex: number, tileIndex: number): s
   }
 
   function encodePlace({ name, kind, minZoom, coordinates }: Place): string {
-    if (
-      [SEPARATORS.layer, SEPARATORS.place, SEPARATORS.placeName].some((separator) => name.includes(separator))
-    )
-      throw new Error(`Place name "${name}" contains a separator of the tile format`);
     const integers =
       encodeInteger(PLACE_KINDS.indexOf(kind)) + encodeInteger(minZoom) + encodeLine([coordinates]);
-    return integers + SEPARATORS.placeName + name;
+    return integers + SEPARATORS.placeName + encodeURIComponent(name).replaceAll('%20', ' ');
   }
 
   const encodeLines = (lines: Line[]) => lines.map(encodeLine).join(SEPARATORS.line);

@@ -12,8 +12,11 @@ const SUBURB_DISTANCE_PX = 16;
 const MIN_REGION_SIZE_PX = { country: 20, state: 48 };
 const REGION_ZOOM_RANGES = { country: [-2, 5], state: [3, 5] } as const;
 
-/** The index is the zoom level. Up to zoom 7, small settlements qualify so that remote islands get a name. */
-const MIN_POPULATIONS = [Infinity, Infinity, 250_000, 50_000, 20_000, 1, 1, 1, 8_000, 15_000];
+/** A settlement of any size is labelled when it is this far from every other label, as on a remote island. */
+const ISOLATION = { distancePx: 128, minZoom: 3, maxZoom: 7 };
+
+/** The index is the zoom level. */
+const MIN_POPULATIONS = [Infinity, Infinity, 250_000, 100_000, 50_000, 25_000, 12_000, 6_000, 8_000, 15_000];
 /** Most lookups are of US addresses, so the US has a denser set. */
 const MIN_US_POPULATIONS = [...MIN_POPULATIONS.slice(0, 8), 1, 2_000, 5_000];
 
@@ -80,16 +83,21 @@ function selectCities(): Place[] {
   for (const zoom of MIN_US_POPULATIONS.keys()) {
     const selectedIndex = createProximityIndex(zoom, CITY_SPACING_PX);
     const rejectedIndex = createProximityIndex(zoom, SUBURB_DISTANCE_PX);
-    for (const { coordinates } of selectedPlaces) selectedIndex.addPoint(coordinates);
+    const isolationIndex = createProximityIndex(zoom, ISOLATION.distancePx);
+    const addLabel = (coordinates: Coordinates) =>
+      [selectedIndex, isolationIndex].forEach((index) => index.addPoint(coordinates));
+    const isIsolated = (coordinates: Coordinates) =>
+      zoom >= ISOLATION.minZoom && zoom <= ISOLATION.maxZoom && !isolationIndex.hasNeighbor(coordinates);
+    for (const { coordinates } of selectedPlaces) addLabel(coordinates);
 
     candidates = candidates.filter(({ name, country, population, loc: { coordinates } }) => {
-      if (population < ((country === 'US' ? MIN_US_POPULATIONS : MIN_POPULATIONS)[zoom] ?? Infinity))
-        return true;
+      const minPopulation = (country === 'US' ? MIN_US_POPULATIONS : MIN_POPULATIONS)[zoom] ?? Infinity;
+      if (population < minPopulation && !isIsolated(coordinates)) return true;
       if (selectedIndex.hasNeighbor(coordinates) || rejectedIndex.hasNeighbor(coordinates)) {
         rejectedIndex.addPoint(coordinates);
         return true;
       }
-      selectedIndex.addPoint(coordinates);
+      addLabel(coordinates);
       selectedPlaces.push({ name: simplifyName(name), kind: 'city', minZoom: zoom, coordinates });
       return false;
     });

@@ -17,7 +17,7 @@ const STATUS_MESSAGES: Record<DialState['status'] | 'weakField', string> = {
   unreliable: 'Compass unreliable. Move away from metal and wave the phone in a figure eight.',
   weakField: 'Compass unreliable this close to the magnetic pole. Use the true heading.',
   timedOut: 'No compass reading. Wave the phone in a figure eight, and check that location services are on.',
-  missing: 'This device has no compass. The dial shows magnetic north at the top.',
+  missing: 'This device has no compass. Use a hand compass.',
 };
 
 interface HeadingDialProps {
@@ -33,26 +33,31 @@ function formatTurn(turnDegrees: number): string {
 export function HeadingDial({ magneticBearingDegrees, isNearMagneticPole }: HeadingDialProps) {
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const state = useCompassState(useIsOnScreen(viewRef));
-  const headingDegrees = 'magneticHeadingDegrees' in state ? state.magneticHeadingDegrees : null;
-  const status = isNearMagneticPole && headingDegrees !== null ? 'weakField' : state.status;
+  const headingDegrees = state.magneticHeadingDegrees ?? null;
+  const status = isNearMagneticPole ? 'weakField' : state.status;
   const hasWarning = status === 'unreliable' || status === 'weakField' || status === 'timedOut';
 
   const turnDegrees =
     headingDegrees === null ? null : normalizeSignedAngle(magneticBearingDegrees - headingDegrees);
   const isOnTarget = useIsOnTarget(turnDegrees);
   const targetText = hasWarning ? 'Roughly on target' : 'On target';
-  const instruction = turnDegrees === null ? null : isOnTarget ? targetText : formatTurn(turnDegrees);
+  const instruction =
+    turnDegrees === null
+      ? `Aim at ${formatDegrees(magneticBearingDegrees)}`
+      : isOnTarget
+        ? targetText
+        : formatTurn(turnDegrees);
   const tone = isOnTarget && !hasWarning ? 'positive' : 'accent';
   const needleColor = useToneColor(tone);
   useAnnouncement(isOnTarget ? targetText : null);
   useAnnouncement(hasWarning ? STATUS_MESSAGES[status] : null);
 
   return (
-    <View ref={viewRef} collapsable={false} style={styles.column}>
+    <View ref={viewRef} collapsable={false} testID="heading-dial" style={styles.column}>
       <View
         accessible
         role="img"
-        aria-label={`Heading dial. ${instruction === null ? '' : `${instruction}. `}Magnetic heading of the station: ${describeBearing(magneticBearingDegrees)}.`}
+        aria-label={`Heading dial. ${turnDegrees === null ? '' : `${instruction}. `}Magnetic heading of the station: ${describeBearing(magneticBearingDegrees)}.`}
         style={styles.column}
       >
         <DialFace
@@ -60,16 +65,15 @@ export function HeadingDial({ magneticBearingDegrees, isNearMagneticPole }: Head
           bearingDegrees={magneticBearingDegrees}
           needleColor={needleColor}
         />
-        {headingDegrees !== null && (
-          <>
-            <AppText variant="callsign" tone={tone} style={layout.centeredText}>
-              {instruction}
-            </AppText>
-            <AppText variant="monoSmall" tone="secondary" style={layout.centeredText}>
-              {`Facing ${formatDegrees(headingDegrees)} magnetic`}
-            </AppText>
-          </>
-        )}
+        {/* Both lines stay without a heading, so that stopping the compass does not move the content below. */}
+        <AppText variant="callsign" tone={tone} style={layout.centeredText}>
+          {instruction}
+        </AppText>
+        <AppText variant="monoSmall" tone="secondary" style={layout.centeredText}>
+          {headingDegrees === null
+            ? 'From magnetic north'
+            : `Facing ${formatDegrees(headingDegrees)} magnetic`}
+        </AppText>
       </View>
       <AppText variant="small" tone={hasWarning ? 'warning' : 'secondary'} style={layout.centeredText}>
         {STATUS_MESSAGES[status]}

@@ -1,4 +1,9 @@
-import { findCommonIntervals, isRegionCentre } from '@callsign-lookup/core';
+import {
+  findCommonIntervals,
+  formatCalendarDate,
+  isRegionCentre,
+  toCalendarDate,
+} from '@callsign-lookup/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../platform/useCurrentMinute';
@@ -27,7 +32,14 @@ export function SunCard({ stationPosition }: StationProps) {
   );
 
   return (
-    <Card title="Sun and grey line">
+    <Card
+      title="Sun and grey line"
+      accessory={
+        <AppText variant="monoSmall" tone="muted">
+          {formatCalendarDate(toCalendarDate(time))}
+        </AppText>
+      }
+    >
       <View style={styles.columns}>
         {origin && <SunColumn title="Your end" position={origin.position} date={date} />}
         <SunColumn title="Their end" position={position} date={date} />

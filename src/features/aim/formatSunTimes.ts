@@ -1,12 +1,10 @@
 import { formatUtcTime, MINUTE_MS, type CommonInterval } from '@callsign-lookup/core';
 
-function roundToMinute(time: number): number {
-  return Math.round(time / MINUTE_MS) * MINUTE_MS;
-}
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Rounds to the nearest minute, as almanacs do. */
 export function formatEventTime(time: number): string {
-  return formatUtcTime(roundToMinute(time));
+  return formatUtcTime(Math.round(time / MINUTE_MS) * MINUTE_MS);
 }
 
 function formatDuration(durationMs: number): string {
@@ -25,5 +23,6 @@ export function formatCommonInterval(interval: CommonInterval | null, currentTim
     endTime === null
       ? `From ${formatEventTime(startTime)}`
       : `${formatEventTime(startTime).replace(' UTC', '')}–${formatEventTime(endTime)}`;
-  return `${range}, in ${formatDuration(startTime - currentTime)}`;
+  const countdown = `in ${formatDuration(startTime - currentTime)}`;
+  return `${range}, ${countdown.replaceAll(' ', NO_BREAK_SPACE)}`;
 }

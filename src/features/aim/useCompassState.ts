@@ -5,14 +5,15 @@ import { usePlatform } from '../../platform/PlatformContext';
 /** iOS sends no event at all when the sensor is absent or uncalibrated, or location services are off. */
 const FIRST_READING_TIMEOUT_MS = 3_000;
 
-export type DialState = CompassState | { status: 'waiting' | 'timedOut' };
+export interface DialState {
+  status: CompassState['status'] | 'waiting' | 'timedOut';
+  magneticHeadingDegrees?: number;
+}
 
-const WAITING_STATE: DialState = { status: 'waiting' };
-
-/** Runs the compass while `isEnabled`. A reading never outlives the subscription that produced it. */
+/** Runs the compass while `isEnabled`. Stopping discards the heading and keeps the status. */
 export function useCompassState(isEnabled: boolean): DialState {
   const { compass } = usePlatform();
-  const [state, setState] = useState<DialState>(WAITING_STATE);
+  const [state, setState] = useState<DialState>({ status: 'waiting' });
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -24,7 +25,7 @@ export function useCompassState(isEnabled: boolean): DialState {
     return () => {
       clearTimeout(timer);
       unsubscribe();
-      setState(WAITING_STATE);
+      setState(({ status }) => ({ status }));
     };
   }, [compass, isEnabled]);
 

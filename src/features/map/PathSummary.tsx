@@ -37,7 +37,7 @@ export function PathSummary({ origin, stationPosition, pathType }: PathSummaryPr
         </AppText>
       </View>
       {missingHeadingReason !== null && <AppText variant="small">{missingHeadingReason}</AppText>}
-      <AppText variant="small" tone="secondary">
+      <AppText variant="monoSmall" tone="secondary">
         From {originName} ({origin.grid}) to {destination}
       </AppText>
     </View>

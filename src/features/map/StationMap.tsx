@@ -10,12 +10,10 @@ import { buildMapScene } from './buildMapScene';
 import { describeStationPosition, getEstimateName } from './describeMap';
 import { mapColors, type Size } from './mapLayers';
 import { MapNote } from './MapNote';
-import { fitCamera } from './mercator/mercatorCamera';
+import { fitCamera, INLINE_MAX_ZOOM } from './mercator/mercatorCamera';
 import { MercatorMap } from './mercator/MercatorMap';
 import { useLayoutSize } from './useLayoutSize';
 
-/** Shows about 700 km across, from the middle level of detail. */
-const INLINE_MAX_ZOOM = 5;
 export const STATION_MAP_HEIGHT = 190;
 
 export type StationProps = StackParams['Map'];

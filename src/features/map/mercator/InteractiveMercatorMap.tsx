@@ -3,9 +3,12 @@ import type { MapCamera } from '../../../platform/MapView';
 import type { MapScene } from '../buildMapScene';
 import type { NightShapes, Size } from '../mapLayers';
 import { MapNote } from '../MapNote';
-import { ZoomControls } from '../ZoomControls';
+import { useZoomControls } from '../useZoomControls';
 import { constrainCamera, fitCamera, MAX_LATITUDE } from './mercatorCamera';
 import { MercatorMap } from './MercatorMap';
+
+/** Without a path, the first view shows the station's four-character grid square and its surroundings. */
+const REGIONAL_ZOOM = 6.5;
 
 export interface InteractiveMapProps {
   scene: MapScene;
@@ -22,7 +25,10 @@ interface CameraState {
 }
 
 export function InteractiveMercatorMap({ scene, nightShapes, size }: InteractiveMapProps) {
-  const fittedCamera = useMemo(() => fitCamera(scene, size), [scene, size]);
+  const fittedCamera = useMemo(
+    () => fitCamera(scene, size, scene.pathPositions.length > 0 ? undefined : REGIONAL_ZOOM),
+    [scene, size],
+  );
   const [state, setState] = useState<CameraState>();
   const { requestedCamera, visibleCamera } =
     state?.fittedCamera === fittedCamera
@@ -30,6 +36,12 @@ export function InteractiveMercatorMap({ scene, nightShapes, size }: Interactive
       : { requestedCamera: fittedCamera, visibleCamera: fittedCamera };
   const moveCamera = (camera: MapCamera) =>
     setState({ fittedCamera, requestedCamera: camera, visibleCamera: camera });
+
+  useZoomControls({
+    onZoom: (step) =>
+      moveCamera(constrainCamera({ ...visibleCamera, zoom: visibleCamera.zoom + step }, size)),
+    onReset: () => moveCamera({ ...fittedCamera }),
+  });
 
   return (
     <>
@@ -45,12 +57,6 @@ export function InteractiveMercatorMap({ scene, nightShapes, size }: Interactive
       {scene.pathPositions.some(({ lat }) => Math.abs(lat) > MAX_LATITUDE) && (
         <MapNote text="The path crosses the pole, off this map. The azimuthal map shows all of it." />
       )}
-      <ZoomControls
-        onZoom={(step) =>
-          moveCamera(constrainCamera({ ...visibleCamera, zoom: visibleCamera.zoom + step }, size))
-        }
-        onReset={() => moveCamera({ ...fittedCamera })}
-      />
     </>
   );
 }

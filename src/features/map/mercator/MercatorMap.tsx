@@ -1,10 +1,9 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MapViewProps } from '../../../platform/MapView';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { AppText } from '../../../ui/AppText';
 import { layout } from '../../../ui/layout';
-import { spacing } from '../../../ui/tokens';
+import { MapNote } from '../MapNote';
 import { MAX_ZOOM } from './mercatorCamera';
 import { useMapStyle, type MapStyleOptions } from './useMapStyle';
 
@@ -17,15 +16,6 @@ export function MercatorMap({ camera, onCameraChange, ...styleOptions }: Mercato
   const handleReady = useCallback(() => setStatus('ready'), []);
   const handleError = useCallback(() => setStatus('failed'), []);
 
-  if (status === 'failed') {
-    return (
-      <View style={styles.failure}>
-        <AppText variant="small" tone="secondary" style={layout.centeredText}>
-          The map could not be drawn on this device.
-        </AppText>
-      </View>
-    );
-  }
   return (
     <View testID={`map-${status}`} style={layout.fill}>
       <MapView
@@ -37,8 +27,7 @@ export function MercatorMap({ camera, onCameraChange, ...styleOptions }: Mercato
         onReady={handleReady}
         onError={handleError}
       />
+      {status === 'failed' && <MapNote edge="top" text="The map could not be drawn on this device." />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ failure: { flex: 1, justifyContent: 'center', padding: spacing.xl } });

@@ -12,10 +12,13 @@ import { WORLD_SIZE_PX } from '../tiles/tileGrid';
 
 /** The bundled coastlines are accurate to about a kilometre, which is 30 px at this zoom. */
 export const MAX_ZOOM = 11;
+/** Shows about 700 km across, from the middle level of detail. */
+export const INLINE_MAX_ZOOM = 5;
 export const MAX_LATITUDE = 85.05;
 
-/** Keeps a marker clear of the zoom controls, and leaves room for its label. */
-const PADDING_PX = 64;
+/** Room for a marker's label. */
+const PADDING_PX = 48;
+const MIN_PADDING_PX = 24;
 
 type Range = [min: number, max: number];
 
@@ -71,8 +74,8 @@ export function fitCamera(
   // The origin starts both lists.
   const positions = pathPositions.length > 0 ? [...pathPositions, ...endPositions.slice(1)] : endPositions;
   const pathRange = getLongitudeRange(positions);
-  const xRange =
-    computeFitZoom(pathRange, size.width) < getMinZoom(size) ? getLongitudeRange(endPositions) : pathRange;
+  const maxLongitudeSpan = (size.width - 2 * MIN_PADDING_PX) * getDegreesPerPixel(getMinZoom(size));
+  const xRange = pathRange[1] - pathRange[0] > maxLongitudeSpan ? getLongitudeRange(endPositions) : pathRange;
   const yRange = getRange(positions.map(({ lat }) => projectLatitude(lat)));
   return constrainCamera(
     {

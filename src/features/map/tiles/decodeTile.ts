@@ -55,7 +55,7 @@ export function decodeTile(encodedTile: string, levelIndex: number, tileIndex: n
     const [integers, name] = text.split(SEPARATORS.placeName) as [string, string];
     const [kindIndex, minZoom, x, y] = decodeIntegers(integers) as [number, number, number, number];
     return {
-      name,
+      name: decodeURIComponent(name),
       kind: PLACE_KINDS[kindIndex]!,
       minZoom,
       coordinates: [(originX + x) / unitsPerDegree, (originY + y) / unitsPerDegree],

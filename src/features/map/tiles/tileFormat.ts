@@ -24,7 +24,8 @@ export interface Place {
 /**
  * A tile is a string of the four geometry layers followed by the places. A line is a list of integers, in the
  * notation of the Encoded Polyline format: x and y offsets from the previous vertex, starting at the tile's
- * south-west corner. A place is the integers (kind index, minZoom, x, y) and its name.
+ * south-west corner. A place is the integers (kind index, minZoom, x, y) and its percent-encoded name:
+ * one character outside ASCII would make Hermes store the whole string as UTF-16.
  */
 export const SEPARATORS = { layer: '#', polygon: ',', line: ' ', place: ';', placeName: '=' };
 
