@@ -33,10 +33,9 @@ test('acceptance check 7: vanity check for an unassigned call', async ({ page })
   await expectAccessibleScreenWithoutAvailabilityClaim(page);
 });
 
-test('a former callsign is in its waiting period and links to the new one', async ({ page }) => {
+test('a former callsign is not in current records and links to the new one', async ({ page }) => {
   await checkVanityInput(page, SAMPLE_CALLSIGNS.formerCallsign);
   await expect(getVisibleText(page, 'Not in current records')).toBeVisible();
-  await expect(getVisibleText(page, /^Cannot be reassigned before .* \(estimate\)$/)).toBeVisible();
   await page.getByRole('button', { name: /^Moved to/ }).click();
   await expect(page).toHaveURL(new RegExp(`/station/${SAMPLE_CALLSIGNS.person}`));
 });
@@ -65,6 +64,7 @@ test('a pattern search filters, and keeps its results during the research of a r
   await expectAccessibleScreenWithoutAvailabilityClaim(page);
   await row.click();
   await expect(getVisibleText(page, /Kenmore/)).toBeVisible();
+  await expect(getVisibleText(page, /^Cannot be reassigned before .* \(estimate\)$/)).toBeVisible();
   await navigateBack(page);
   await expect(row).toBeVisible();
 });

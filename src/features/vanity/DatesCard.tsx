@@ -1,4 +1,5 @@
 import {
+  classifyCallsign,
   computeGracePeriodEnd,
   computeTermPhase,
   estimateReassignmentDate,
@@ -36,7 +37,10 @@ function describeTerm(expiryDate: CalendarDate | null, today: CalendarDate): str
 export function DatesCard({ licenses: [license], updatedAt }: LicensesResponse) {
   const today = useFccDate();
   const isHeld = license !== undefined && !hasLicenseEnded(license.status);
-  const reassignmentDate = license ? estimateReassignmentDate(license, today) : null;
+  const reassignmentDate =
+    license && classifyCallsign(license.callsign).isAssignable
+      ? estimateReassignmentDate(license, today)
+      : null;
   return (
     <Card title="Dates">
       {isHeld && <AppText>{describeTerm(license.expiryDate, today)}</AppText>}

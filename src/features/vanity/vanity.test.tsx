@@ -252,6 +252,7 @@ describe('research', () => {
       { status: 'C', cancellationDate: '2020-01-01' },
       /^No dates on record apply/,
     ],
+    ['a callsign that is never assigned', { callsign: 'WR4AAA' }, /^The FCC lists an active license/],
   ])('gives no reassignment date for %s', async (_, fields, expectedText) => {
     mockVanityServices({ licenses: [createLicenseDetail(fields)] });
     await renderResearch();
