@@ -8,7 +8,7 @@ import { useCountryTableRefresh } from '../features/prefix/useCountryTableRefres
 import { PropagationGuideScreen } from '../features/propagation/PropagationGuideScreen';
 import { usePropagationAutoRefresh } from '../features/propagation/usePropagationRefresh';
 import type { StackParams } from '../features/routes';
-import { StationScreen } from '../features/station/StationScreen';
+import { getStationOptions, StationScreen } from '../features/station/StationScreen';
 import { CallsignResearchScreen } from '../features/vanity/CallsignResearchScreen';
 import { fontFamilies } from '../ui/tokens';
 import { StationAccent } from './StationAccent';
@@ -29,7 +29,7 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-      <Stack.Screen name="Station" component={StationScreen} />
+      <Stack.Screen name="Station" component={StationScreen} options={getStationOptions} />
       <Stack.Group screenLayout={({ children }) => <StationAccent>{children}</StationAccent>}>
         <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Screen name="BandOutlook" component={BandOutlookScreen} options={{ title: 'Band outlook' }} />
