@@ -16,10 +16,11 @@ const REGION_ZOOM_RANGES = { country: [-2, 5], state: [3, 5] } as const;
 const ISOLATION = { distancePx: 128, minZoom: 3, maxZoom: 7 };
 
 /** The index is the zoom level. */
-const MIN_POPULATIONS = [Infinity, Infinity, 250_000, 100_000, 50_000, 25_000, 12_000, 6_000, 8_000, 15_000];
+const MIN_POPULATIONS = [Infinity, 250_000, 250_000, 100_000, 50_000, 25_000, 12_000, 6_000, 8_000, 15_000];
 /** Most lookups are of US addresses, so the US has a denser set. */
 const MIN_US_POPULATIONS = [...MIN_POPULATIONS.slice(0, 8), 1, 2_000, 5_000];
 
+const LABEL_PATTERN = /^\S.{0,27}$/;
 /** GeoNames codes of city sections and of abandoned, destroyed and historical places. */
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLQ', 'PPLW', 'PPLH'];
 const REGION_NAME_OVERRIDES: Partial<Record<string, string>> = {
@@ -46,7 +47,7 @@ function createRegionPlace({ geometry, properties: { name } }: Region, kind: 'co
 function simplifyName(name: string): string {
   return name
     .replace(/ ?[(/,].*/, '')
-    .replace(/[^ -ſ]|[ĀāĒēĪīŌōŪū]/gu, (character) => character.normalize('NFD').replace(/[^ -~]/g, ''));
+    .replace(/[^ -ſ]|[ĀāĒēĪīĬĭŌōŎŏŪū]/gu, (character) => character.normalize('NFD').replace(/[^ -~]/g, ''));
 }
 
 /** A spatial hash that finds whether any added point is within `distancePx` on the map at `zoom`. */
@@ -75,7 +76,8 @@ function createProximityIndex(zoom: number, distancePx: number) {
 function selectCities(): Place[] {
   let candidates = cities
     .filter(
-      ({ featureCode, name }) => !EXCLUDED_FEATURE_CODES.includes(featureCode) && simplifyName(name).trim(),
+      ({ featureCode, name }) =>
+        !EXCLUDED_FEATURE_CODES.includes(featureCode) && LABEL_PATTERN.test(simplifyName(name)),
     )
     .sort((a, b) => b.population - a.population);
   const selectedPlaces: Place[] = [];
@@ -110,7 +112,10 @@ export function selectPlaces(): Place[] {
   return [
     ...countries.map((country) => createRegionPlace(country, 'country')),
     ...states
-      .filter(({ id }) => Number(id) <= MAX_STATE_FIPS_CODE)
+      .filter(
+        ({ id, properties }) =>
+          Number(id) <= MAX_STATE_FIPS_CODE && properties.name !== 'District of Columbia',
+      )
       .map((state) => createRegionPlace(state, 'state')),
     ...selectCities(),
   ];

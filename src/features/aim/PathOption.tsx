@@ -31,7 +31,7 @@ export function PathOption({
 }: PathOptionProps) {
   const accentColor = useToneColor('accent');
   const tone = isSelected ? 'accent' : 'secondary';
-  const bearings =
+  const bearings: Record<string, number> =
     bearingDegrees === null
       ? {}
       : { true: bearingDegrees, magnetic: toMagneticBearing(bearingDegrees, declinationDegrees) };

@@ -8,9 +8,9 @@ export const BEARING_SCALE_WIDTH = 27;
 const LABELS = ['N', '30', '60', 'E', '120', '150', 'S', '210', '240', 'W', '300', '330'];
 const TICK_COUNT = 36;
 
-function getPoint(bearingDegrees: number, radius: number): [x: number, y: number] {
+function formatPoint(bearingDegrees: number, radius: number): string {
   const angle = bearingDegrees * RADIANS_PER_DEGREE;
-  return [Math.sin(angle) * radius, -Math.cos(angle) * radius];
+  return `${(Math.sin(angle) * radius).toFixed(1)} ${(-Math.cos(angle) * radius).toFixed(1)}`;
 }
 
 interface BearingScaleProps {
@@ -21,31 +21,23 @@ interface BearingScaleProps {
 
 /** A ring of ticks and bearings outside a circle around the SVG origin. */
 export function BearingScale({ radius, hasRadialLabels = false }: BearingScaleProps) {
-  const formatPoint = (index: number, length: number) =>
-    getPoint((index * 360) / TICK_COUNT, radius + length)
-      .map((value) => value.toFixed(1))
-      .join(',');
-  const ticks = Array.from(
-    { length: TICK_COUNT },
-    (_, index) => `M${formatPoint(index, 0)}L${formatPoint(index, index % 3 === 0 ? 7 : 4)}`,
-  );
+  const ticks = Array.from({ length: TICK_COUNT }, (_, index) => {
+    const bearingDegrees = (index * 360) / TICK_COUNT;
+    return `M${formatPoint(bearingDegrees, radius)}L${formatPoint(bearingDegrees, radius + (index % 3 === 0 ? 7 : 4))}`;
+  });
   return (
     <>
       <Circle r={radius} fill="none" stroke={colors.controlBorder} />
       <Path d={ticks.join('')} stroke={colors.textMuted} />
       {LABELS.map((label, index) => {
         const bearingDegrees = (index * 360) / LABELS.length;
-        const [x, y] = getPoint(bearingDegrees, radius + 19);
         const isCardinal = index % 3 === 0;
         const fontSize = isCardinal ? 13 : 10;
         return (
           <Text
             key={label}
-            x={x}
-            y={y + 0.35 * fontSize}
-            transform={
-              hasRadialLabels ? `rotate(${bearingDegrees} ${x.toFixed(1)} ${y.toFixed(1)})` : undefined
-            }
+            dy={0.35 * fontSize}
+            transform={`translate(${formatPoint(bearingDegrees, radius + 19)}) rotate(${hasRadialLabels ? bearingDegrees : 0})`}
             fill={isCardinal ? colors.text : colors.textSecondary}
             fontFamily={fontFamilies.mono}
             fontSize={fontSize}

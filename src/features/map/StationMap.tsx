@@ -37,6 +37,7 @@ export function StationMap({ callsign, stationPosition }: StationProps) {
     >
       <View
         role="img"
+        style={StyleSheet.absoluteFill}
         aria-label={`Open full-screen map. ${describeStationPosition(callsign, stationPosition)}`}
       />
       <View aria-hidden testID="map-frame" style={styles.content} onLayout={handleLayout}>

@@ -29,7 +29,7 @@ export interface MapScene {
   pathPositions: Position[];
 }
 
-function buildGridRing(locator: string | null | undefined): Position[] | null {
+function buildGridRing(locator: string | null): Position[] | null {
   const bounds = locator ? decodeLocatorBounds(locator) : null;
   if (!bounds) return null;
   const { south, west, north, east } = bounds;
@@ -74,18 +74,18 @@ export function buildMapScene(
 ): MapScene {
   const hasGrid = station.precision === 'address' || station.precision === 'grid';
   const areaRing = hasGrid ? buildGridRing(station.grid) : buildCircleRing(station);
-  const squareRing = hasGrid && station.grid?.length !== 4 ? buildGridRing(station.grid?.slice(0, 4)) : null;
+  const locators =
+    station.grid === null || isRegionCentre(station) ? [] : [station.grid, station.grid.slice(0, 4)];
+  const gridRings = [...new Set(locators)].map(buildGridRing).filter((ring) => ring !== null);
   const pathPositions = route ? samplePath(route.origin, route.leg) : [];
 
   const shapes: PathShapes = {};
   if (areaRing) shapes.stationArea = { type: 'Polygon', coordinates: [areaRing.map(toCoordinates)] };
-  if (areaRing && hasGrid) {
-    const rings = squareRing ? [areaRing, squareRing] : [areaRing];
+  if (gridRings.length > 0)
     shapes.gridSquare = {
       type: 'MultiLineString',
-      coordinates: rings.map((ring) => ring.map(toCoordinates)),
+      coordinates: gridRings.map((ring) => ring.map(toCoordinates)),
     };
-  }
   if (pathPositions.length > 0)
     shapes.path = { type: 'LineString', coordinates: pathPositions.map(toCoordinates) };
 

@@ -64,7 +64,8 @@ function createMarkerLabel(
     fontSize,
     color: mapColors.origin,
   };
-  const maxX = Math.max(radiusPx - getHalfWidth(label), 0);
+  const halfChordPx = Math.sqrt(Math.max(radiusPx ** 2 - label.y ** 2, 0));
+  const maxX = Math.max(halfChordPx - getHalfWidth(label), 0);
   return { ...label, x: clamp(x, -maxX, maxX) };
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@callsign-lookup/core';
 import type { MapCamera } from '../../../platform/MapView';
 import type { MapScene } from '../buildMapScene';
-import type { Size } from '../mapLayers';
+import { CHARACTER_WIDTH_EM, MARKER_STYLE, type Size } from '../mapLayers';
 import { WORLD_SIZE_PX } from '../tiles/tileGrid';
 
 /** The bundled coastlines are accurate to about a kilometre, which is 30 px at this zoom. */
@@ -16,7 +16,6 @@ export const MAX_ZOOM = 11;
 export const INLINE_MAX_ZOOM = 5;
 export const MAX_LATITUDE = 85.05;
 
-/** Room for a marker's label. */
 const PADDING_PX = 48;
 const MIN_PADDING_PX = 24;
 
@@ -47,8 +46,8 @@ function getLongitudeRange(positions: Position[]): Range {
   return getRange(positions.map((position) => (lon += normalizeSignedAngle(position.lon - lon))));
 }
 
-function computeFitZoom([min, max]: Range, lengthPx: number): number {
-  const availablePx = Math.max(lengthPx - 2 * PADDING_PX, lengthPx * 0.7);
+function computeFitZoom([min, max]: Range, lengthPx: number, paddingPx: number): number {
+  const availablePx = Math.max(lengthPx - 2 * paddingPx, lengthPx / 3);
   return Math.log2((availablePx * getDegreesPerPixel(0)) / (max - min));
 }
 
@@ -67,7 +66,7 @@ export function constrainCamera({ center, zoom }: MapCamera, size: Size): MapCam
 
 /** Frames the scene. A path too wide for the view leaves it on one side and returns on the other. */
 export function fitCamera(
-  { endPositions, pathPositions }: MapScene,
+  { endPositions, pathPositions, markers }: MapScene,
   size: Size,
   maxZoom = MAX_ZOOM,
 ): MapCamera {
@@ -77,10 +76,15 @@ export function fitCamera(
   const maxLongitudeSpan = (size.width - 2 * MIN_PADDING_PX) * getDegreesPerPixel(getMinZoom(size));
   const xRange = pathRange[1] - pathRange[0] > maxLongitudeSpan ? getLongitudeRange(endPositions) : pathRange;
   const yRange = getRange(positions.map(({ lat }) => projectLatitude(lat)));
+  const labelWidthsPx = markers.map(
+    ({ label }) => (label.length + 2) * CHARACTER_WIDTH_EM * MARKER_STYLE.fontSize,
+  );
+  const horizontalZoom = computeFitZoom(xRange, size.width, Math.max(2 * PADDING_PX, ...labelWidthsPx) / 2);
+  const verticalZoom = computeFitZoom(yRange, size.height, markers.length > 0 ? PADDING_PX : MIN_PADDING_PX);
   return constrainCamera(
     {
       center: { lat: unprojectLatitude((yRange[0] + yRange[1]) / 2), lon: (xRange[0] + xRange[1]) / 2 },
-      zoom: Math.min(computeFitZoom(xRange, size.width), computeFitZoom(yRange, size.height), maxZoom),
+      zoom: Math.min(horizontalZoom, verticalZoom, maxZoom),
     },
     size,
   );
