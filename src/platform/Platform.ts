@@ -35,11 +35,11 @@ export interface LocationProvider {
   openSystemSettings: () => Promise<void>;
 }
 
-export interface Haptics {
+interface Haptics {
   triggerImpact: () => void;
 }
 
-export interface TextSharing {
+interface TextSharing {
   shareText: (text: string) => Promise<void>;
 }
 

@@ -20,7 +20,7 @@ export async function expectNoAccessibilityViolations(page: Page): Promise<void>
  */
 export async function applyLargeText(page: Page): Promise<void> {
   await page.evaluate((maxFontSize) => {
-    const selector = ':is([dir], input):not([data-scaled], [role=tablist] *, svg *)';
+    const selector = ':is([dir], [dir] span, input):not([data-scaled], [role=tablist] *, svg *)';
     const measurements = [...document.body.querySelectorAll<HTMLElement>(selector)].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
