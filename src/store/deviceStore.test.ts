@@ -191,6 +191,21 @@ describe('stored data', () => {
     expect(values.get('settings/units')).toBe('{"val');
   });
 
+  test('a row that its schema rejects does not overwrite the stored row', async () => {
+    const { openStore, values } = createDevice(storedEntries);
+    const store = openStore();
+    store.favorites.refreshSnapshot('US', 'K9ZZQ', createLicenseRecord({ expiryDate: '2032-02-30' }));
+    expect(Object.fromEntries(values)).toEqual(storedEntries);
+    expect(await getProblem(store)).toBe('writeFailed');
+  });
+
+  test('a row that is first read inside a listener is listed', () => {
+    const { favorites, history } = createDevice(storedEntries).openStore();
+    history.subscribe(() => favorites.get('US', 'K9ZZQ'));
+    history.add('US', 'W1AW', null);
+    expect(listCallsigns(favorites)).toEqual(['DL1XZZ', 'K9ZZQ']);
+  });
+
   test('a failed write is reported and the change stays in memory', async () => {
     const { openStore, storage } = createDevice();
     const store = openStore();

@@ -27,30 +27,31 @@ export function createFavorites(dependencies: TableDependencies) {
   });
   let lastAddedAt = 0;
 
-  const get = (mode: LookupMode, callsign: string) => table.getRow(getStationRowId({ mode, callsign }));
-  const save = (favorite: Favorite) => table.setRow(getStationRowId(favorite), favorite);
-  const remove = (favorite: Favorite) => table.deleteRow(getStationRowId(favorite));
+  const getFavorite = (mode: LookupMode, callsign: string) =>
+    table.getRow(getStationRowId({ mode, callsign }));
+  const saveFavorite = (favorite: Favorite) => table.setRow(getStationRowId(favorite), favorite);
+  const removeFavorite = (favorite: Favorite) => table.deleteRow(getStationRowId(favorite));
 
   return {
-    get,
-    remove,
+    get: getFavorite,
+    remove: removeFavorite,
     /** Undoes `remove`, unless the station was starred again in the meantime. */
-    restore: (favorite: Favorite) => save(get(favorite.mode, favorite.callsign) ?? favorite),
+    restore: (favorite: Favorite) => saveFavorite(getFavorite(favorite.mode, favorite.callsign) ?? favorite),
     list: table.listRows,
     subscribe: table.subscribe,
 
     toggle: (mode: LookupMode, callsign: string, snapshot: StationRecord) => {
-      const favorite = get(mode, callsign);
+      const favorite = getFavorite(mode, callsign);
       // Strictly increasing, so that two additions within one millisecond keep their order.
       lastAddedAt = Math.max(dependencies.clock.now(), lastAddedAt + 1);
-      if (favorite) remove(favorite);
-      else save({ id: createEntryId(), callsign, mode, addedAt: lastAddedAt, snapshot });
+      if (favorite) removeFavorite(favorite);
+      else saveFavorite({ id: createEntryId(), callsign, mode, addedAt: lastAddedAt, snapshot });
     },
 
     /** Does nothing when the station is not a favorite. */
     refreshSnapshot: (mode: LookupMode, callsign: string, snapshot: StationRecord) => {
-      const favorite = get(mode, callsign);
-      if (favorite) save({ ...favorite, snapshot });
+      const favorite = getFavorite(mode, callsign);
+      if (favorite) saveFavorite({ ...favorite, snapshot });
     },
   };
 }

@@ -33,26 +33,26 @@ export function createHistory(dependencies: TableDependencies) {
     sortCellId: 'sequenceNumber',
   });
 
-  const remove = (entry: HistoryEntry) => table.deleteRow(getStationRowId(entry));
+  const removeEntry = (entry: HistoryEntry) => table.deleteRow(getStationRowId(entry));
 
-  function save(entry: HistoryEntry): void {
+  function saveEntry(entry: HistoryEntry): void {
     store.transaction(() => {
       table.setRow(getStationRowId(entry), entry);
-      table.listRows().slice(MAX_HISTORY_ENTRY_COUNT).forEach(remove);
+      table.listRows().slice(MAX_HISTORY_ENTRY_COUNT).forEach(removeEntry);
     });
   }
 
   return {
-    remove,
+    remove: removeEntry,
     /** Undoes `remove`, unless the station was looked up again in the meantime. */
-    restore: (entry: HistoryEntry) => save(table.getRow(getStationRowId(entry)) ?? entry),
-    clear: () => store.transaction(() => table.listRows().forEach(remove)),
+    restore: (entry: HistoryEntry) => saveEntry(table.getRow(getStationRowId(entry)) ?? entry),
+    clear: () => store.transaction(() => table.listRows().forEach(removeEntry)),
     list: table.listRows,
     subscribe: table.subscribe,
 
     /** Records an answered lookup. `record` is `null` only when the service answered "not found". */
     add: (mode: LookupMode, callsign: string, record: StationRecord | null) =>
-      save({
+      saveEntry({
         id: createEntryId(),
         callsign,
         mode,

@@ -5,6 +5,8 @@ import type { ReportProblem } from './storageProblems';
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 
+const formatVersionSchema = z.int().positive();
+
 export type RowPersistence = ReturnType<typeof createRowPersistence>;
 
 /**
@@ -37,23 +39,23 @@ export function createRowPersistence(storage: KeyValueStorage, reportProblem: Re
     }
   }
 
-  const storedVersion = readValue(FORMAT_VERSION_KEY, z.int().positive());
+  const storedVersion = readValue(FORMAT_VERSION_KEY, formatVersionSchema);
   const isNewerFormat = storedVersion !== undefined && storedVersion > FORMAT_VERSION;
 
-  /** Removes `key` when `value` is `undefined`. */
-  function writeValue(key: string, value: unknown): void {
+  /** Removes `key` when `value` is `undefined`. A value that `schema` rejects is a failed write. */
+  function writeValue<Value>(key: string, schema: z.ZodType<Value>, value: Value | undefined): void {
     if (isNewerFormat) return;
     try {
       if (protectedKeys.has(key)) reportProblem('writeFailed');
       else if (value === undefined) storage.remove(key);
-      else storage.setString(key, JSON.stringify(value));
+      else storage.setString(key, JSON.stringify(schema.parse(value)));
     } catch {
       reportProblem('writeFailed');
     }
   }
 
   if (isNewerFormat) reportProblem('newerFormat');
-  if (storedVersion === undefined) writeValue(FORMAT_VERSION_KEY, FORMAT_VERSION);
+  if (storedVersion === undefined) writeValue(FORMAT_VERSION_KEY, formatVersionSchema, FORMAT_VERSION);
 
   return {
     readValue: <Value>(key: string, schema: z.ZodType<Value>) =>

@@ -19,7 +19,8 @@ interface TableDefinition<Row> {
 export type Table<Row extends object> = ReturnType<typeof createTable<Row>>;
 
 export function subscribeToTable(store: Store, tableId: string, listener: () => void): () => void {
-  const listenerId = store.addTableListener(tableId, listener);
+  // A read can load a row, and tinybase ignores the writes of a listener that is not registered as a mutator.
+  const listenerId = store.addTableListener(tableId, listener, true);
   return () => void store.delListener(listenerId);
 }
 
@@ -51,7 +52,7 @@ export function createTable<Row extends object>(
   function writeRow(rowId: string, row: Row | undefined): void {
     // Reading first moves an unreadable value to the quarantine instead of overwriting it.
     getRow(rowId);
-    persistence.writeValue(keyPrefix + rowId, row);
+    persistence.writeValue(keyPrefix + rowId, schema, row);
     setLoadedRow(rowId, row);
   }
 
