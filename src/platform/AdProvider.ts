@@ -7,7 +7,7 @@ export interface AdNetworkStatus {
   canRequestAds: boolean;
   /** Whether the network has a consent form for the user's region. */
   hasConsentForm: boolean;
-  /** The answer that the user gave during this call, or `null` if no form asked for consent. */
+  /** The answer that the user gave during this call, or `null` if there was none. */
   formConsent: 'granted' | 'denied' | null;
 }
 
@@ -18,8 +18,11 @@ export interface AdBannerProps {
 
 /** An ad network. It makes no request before `initialize` is called. */
 export interface AdProvider {
-  /** Shows the consent form where one is required, then starts the network. Rejects when it is unreachable. */
-  initialize: () => Promise<AdNetworkStatus>;
+  /**
+   * Shows the consent form where one is required, then starts the network. Rejects when the network is
+   * unreachable, and before its next step when `signal` is aborted.
+   */
+  initialize: (signal: AbortSignal) => Promise<AdNetworkStatus>;
   /** Shows the consent form again. Requires `hasConsentForm`. */
   requestConsentChange: () => Promise<AdNetworkStatus>;
   Banner: ComponentType<AdBannerProps>;

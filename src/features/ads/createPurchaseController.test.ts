@@ -49,6 +49,22 @@ test('buying again during a pending payment does not remove ads', async () => {
   expect(launch.getEntitlement()).toEqual({ status: 'pending' });
 });
 
+test('a store query that started before a payment does not clear its pending status', async () => {
+  const launch = createLaunch();
+  await launch.refreshEntitlement();
+  launch.purchases.setBehavior('defer');
+  jest.spyOn(launch.purchases, 'findTransaction').mockImplementationOnce(async () => {
+    await launch.buyAdRemoval();
+    return null;
+  });
+  await launch.refreshEntitlement();
+  expect(launch.getEntitlement()).toEqual({ status: 'pending' });
+
+  launch.purchases.findTransaction.mockResolvedValueOnce(null);
+  await launch.refreshEntitlement();
+  expect(launch.getEntitlement()).toEqual({ status: 'notOwned' });
+});
+
 test('a payment that completes while the app is closed is saved and acknowledged at launch', async () => {
   const firstLaunch = createLaunch();
   firstLaunch.purchases.setBehavior('defer');

@@ -12,7 +12,7 @@ export type Entitlement =
 export type PurchaseOutcome = 'purchased' | 'restored' | 'pending' | 'cancelled' | 'notFound';
 
 export interface PurchaseController {
-  /** Reads the keychain, then picks up a purchase that completed outside the app. Never rejects. */
+  /** Reads the keychain, then applies a purchase that completed outside the app. Never rejects. */
   refreshEntitlement: () => Promise<void>;
   /** Never rejects. */
   applyTransaction: (transaction: StoreTransaction | null) => Promise<void>;
@@ -61,7 +61,11 @@ export function createPurchaseController(
         setEntitlement({ status: 'notOwned' });
     };
     const timer = setTimeout(applyStoredFlag, STORE_QUERY_TIMEOUT_MS);
-    await purchases.findTransaction().then(applyTransaction, applyStoredFlag);
+    const entitlementBeforeQuery = entitlement;
+    await purchases.findTransaction().then(async (transaction) => {
+      // Closing Google Play's payment sheet starts a refresh, whose empty result can predate the pending payment.
+      if (transaction || entitlement === entitlementBeforeQuery) await applyTransaction(transaction);
+    }, applyStoredFlag);
     clearTimeout(timer);
   }
 

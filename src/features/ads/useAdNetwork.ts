@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { AdNetworkStatus } from '../../platform/AdProvider';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useIsForeground } from '../../platform/useIsForeground';
@@ -22,10 +23,15 @@ export function useAdNetwork(isEnabled: boolean) {
 
   const { data: status } = useQuery({
     queryKey: AD_NETWORK_QUERY_KEY,
-    queryFn: () => adProvider.initialize().then(saveFormConsent),
+    queryFn: ({ signal }) => adProvider.initialize(signal).then(saveFormConsent),
     enabled: isEnabled && isForeground && isOnline,
     staleTime: 'static',
   });
+  // A slow store can report the purchase while the initialisation is in progress.
+  useEffect(() => {
+    if (!isEnabled) void queryClient.cancelQueries({ queryKey: AD_NETWORK_QUERY_KEY });
+  }, [isEnabled, queryClient]);
+
   const consentForm = useMutation({
     mutationFn: () => adProvider.requestConsentChange().then(saveFormConsent),
     onSuccess: (nextStatus) => queryClient.setQueryData(AD_NETWORK_QUERY_KEY, nextStatus),

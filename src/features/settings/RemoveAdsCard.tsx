@@ -19,7 +19,13 @@ export function RemoveAdsCard() {
   });
   const storeRequest = useMutation({
     mutationFn: (action: 'buy' | 'restore') => (action === 'buy' ? buyAdRemoval() : restorePurchases()),
+    onMutate: () => ({ wasAdFree: isAdFree }),
   });
+  const requestOutcome = storeRequest.isError ? 'unavailable' : storeRequest.data;
+  // The store can deliver a purchase after the request has ended with another outcome.
+  const hasNewPurchase = isAdFree && storeRequest.context?.wasAdFree === false;
+  const outcome =
+    requestOutcome && requestOutcome !== 'restored' && hasNewPurchase ? 'purchased' : requestOutcome;
 
   const getActionProps = (action: 'buy' | 'restore') => ({
     disabled: storeRequest.isPending,
@@ -42,10 +48,7 @@ export function RemoveAdsCard() {
         />
       )}
       <Button label="Restore Purchases" {...getActionProps('restore')} />
-      <PurchaseNotice
-        entitlement={entitlement}
-        outcome={storeRequest.isError ? 'unavailable' : storeRequest.data}
-      />
+      <PurchaseNotice entitlement={entitlement} outcome={outcome} />
     </Card>
   );
 }

@@ -91,6 +91,19 @@ describe('the ad network', () => {
     expect(platform.adProvider.initialize).not.toHaveBeenCalled();
   });
 
+  test('has its initialisation aborted when a purchase arrives first', async () => {
+    const platform = createPlatform();
+    platform.adProvider.initialize.mockReturnValue(new Promise(() => undefined));
+    await renderSettings(platform);
+    await screen.findByText(/\$2\.99/);
+    const [signal] = platform.adProvider.initialize.mock.lastCall;
+    await act(async () => platform.network.setIsOnline(false));
+    expect(signal.aborted).toBe(false);
+
+    await act(async () => platform.purchases.completePayment());
+    expect(signal.aborted).toBe(true);
+  });
+
   test('is initialised again on reconnection only after a failure', async () => {
     const platform = createPlatform();
     platform.adProvider.initialize.mockRejectedValueOnce(new Error('network error'));
@@ -195,6 +208,24 @@ describe('Remove Ads', () => {
     expect(screen.queryByText('Purchase pending')).toBeNull();
     expect(platform.purchases.isAcknowledged()).toBe(true);
   });
+
+  test.each([
+    [/Remove Ads/, 'unreachable', 'Store unavailable, try later'],
+    [/Remove Ads/, 'defer', 'Purchase pending'],
+    ['Restore Purchases', 'approve', 'No purchase to restore'],
+  ])(
+    'after %s with store behavior %s, a late purchase replaces "%s"',
+    async (buttonName, behavior, title) => {
+      const platform = await renderSettings();
+      platform.purchases.setBehavior(behavior);
+      await pressControl('button', buttonName);
+      await screen.findByText(title);
+
+      await act(async () => platform.purchases.completePayment());
+      await screen.findByText('Ads removed');
+      expect(screen.queryByText(title)).toBeNull();
+    },
+  );
 
   test.each(['Remove Ads', 'Restore Purchases'])('%s reports an unreachable store', async (buttonName) => {
     const platform = createPlatform();

@@ -33,13 +33,20 @@ async function applyConsentInfo(info: AdsConsentInfo, wasFormShown: boolean): Pr
 /** Google Mobile Ads, with the consent forms of its User Messaging Platform. */
 export function createNativeAdProvider(bannerAdUnitId: string): AdProvider {
   return {
-    async initialize() {
+    async initialize(signal) {
       const { status } = await AdsConsent.requestInfoUpdate();
+      signal.throwIfAborted();
       const info = await AdsConsent.loadAndShowConsentFormIfRequired();
+      signal.throwIfAborted();
       return applyConsentInfo(info, status === AdsConsentStatus.REQUIRED);
     },
     async requestConsentChange() {
-      return applyConsentInfo(await AdsConsent.showPrivacyOptionsForm(), true);
+      const previousTcString = await AdsConsent.getTCString();
+      const status = await applyConsentInfo(await AdsConsent.showPrivacyOptionsForm(), true);
+      // A dismissed form keeps its earlier consent, which must not undo a later withdrawal in Settings.
+      const isEarlierConsent =
+        status.formConsent === 'granted' && (await AdsConsent.getTCString()) === previousTcString;
+      return isEarlierConsent ? { ...status, formConsent: null } : status;
     },
     // Consent is set per request: the library declares `publisherPrivacyPersonalizationState` but ignores it.
     Banner: ({ consent }) => (

@@ -7,7 +7,10 @@ export function createNativeStorage(): KeyValueStorage {
   return {
     getString: (key) => mmkv.getString(key),
     setString: (key, value) => mmkv.set(key, value),
-    remove: (key) => mmkv.remove(key),
+    remove(key) {
+      // MMKV returns false both for a missing key and for a failed write.
+      if (!mmkv.remove(key) && mmkv.contains(key)) throw new Error(`MMKV failed to remove key '${key}'`);
+    },
     listKeys: () => mmkv.getAllKeys(),
   };
 }

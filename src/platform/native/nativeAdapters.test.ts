@@ -4,11 +4,13 @@ import * as netInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 import { AdsConsent, MobileAds } from 'react-native-google-mobile-ads';
 import * as iap from 'react-native-iap';
+import { createMMKV } from 'react-native-mmkv';
 import { checkMultiple } from 'react-native-permissions';
 import { createNativeAdProvider } from './createNativeAdProvider';
 import { createNativeLocationProvider } from './createNativeLocationProvider';
 import { createNativeNetworkStatus } from './createNativeNetworkStatus';
 import { createNativePurchases } from './createNativePurchases';
+import { createNativeStorage } from './createNativeStorage';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
@@ -18,6 +20,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-iap', () => ({
   ...jest.createMockFromModule('react-native-iap'),
@@ -93,11 +96,13 @@ describe('createNativePurchases', () => {
 
 describe('createNativeAdProvider', () => {
   const adProvider = createNativeAdProvider('ca-app-pub-1/2');
+  const { signal } = new AbortController();
 
   function mockConsent({ status = 'REQUIRED', gdprApplies = true, isAccepted = true, canRequestAds = true }) {
     Object.assign(AdsConsent, {
       requestInfoUpdate: async () => ({ status }),
-      loadAndShowConsentFormIfRequired: async () => ({ canRequestAds }),
+      loadAndShowConsentFormIfRequired: jest.fn(async () => ({ canRequestAds })),
+      showPrivacyOptionsForm: async () => ({ canRequestAds }),
       getGdprApplies: async () => gdprApplies,
       getUserChoices: async () => ({
         storeAndAccessInformationOnDevice: true,
@@ -115,13 +120,42 @@ describe('createNativeAdProvider', () => {
     [{ gdprApplies: false }, null],
   ])('converts consent state %j to formConsent %s', async (consentState, expectedConsent) => {
     mockConsent(consentState);
-    expect((await adProvider.initialize()).formConsent).toBe(expectedConsent);
+    expect((await adProvider.initialize(signal)).formConsent).toBe(expectedConsent);
     expect(MobileAds).toHaveBeenCalled();
+  });
+
+  test.each([
+    [{ isAccepted: true }, 'changed', 'granted'],
+    // Dismissing the form must not undo a withdrawal in Settings.
+    [{ isAccepted: true }, 'unchanged', null],
+    [{ isAccepted: false }, 'unchanged', 'denied'],
+  ])(
+    'converts a reopened form with %j and TC string %j to %s',
+    async (consentState, tcString, expectedConsent) => {
+      mockConsent(consentState);
+      AdsConsent.getTCString = jest.fn().mockResolvedValueOnce('unchanged').mockResolvedValue(tcString);
+      expect((await adProvider.requestConsentChange()).formConsent).toBe(expectedConsent);
+    },
+  );
+
+  test.each([
+    ['requestInfoUpdate', 0],
+    ['loadAndShowConsentFormIfRequired', 1],
+  ])('does not start the SDK after an abort during %s', async (methodName, expectedFormCount) => {
+    mockConsent({});
+    const controller = new AbortController();
+    AdsConsent[methodName] = jest.fn(async () => {
+      controller.abort();
+      return { canRequestAds: true };
+    });
+    await expect(adProvider.initialize(controller.signal)).rejects.toMatchObject({ name: 'AbortError' });
+    expect(AdsConsent.loadAndShowConsentFormIfRequired).toHaveBeenCalledTimes(expectedFormCount);
+    expect(MobileAds).not.toHaveBeenCalled();
   });
 
   test('does not start the SDK while ads cannot be requested', async () => {
     mockConsent({ canRequestAds: false });
-    expect((await adProvider.initialize()).canRequestAds).toBe(false);
+    expect((await adProvider.initialize(signal)).canRequestAds).toBe(false);
     expect(MobileAds).not.toHaveBeenCalled();
   });
 
@@ -139,10 +173,10 @@ describe('createNativeLocationProvider', () => {
     ['ios', ['denied'], 'undetermined'],
     ['ios', ['blocked'], 'denied'],
     ['android', ['granted', 'denied'], 'granted'],
-  ])('converts the %s statuses %j to %s', async (system, statuses, expectedPermission) => {
-    const systemMock = jest.replaceProperty(Platform, 'OS', system);
+  ])('converts the %s statuses %j to %s', async (platformName, statuses, expectedPermission) => {
+    const platformMock = jest.replaceProperty(Platform, 'OS', platformName);
     const provider = createNativeLocationProvider();
-    systemMock.restore();
+    platformMock.restore();
     checkMultiple.mockImplementation(async (permissions) =>
       Object.fromEntries(permissions.map((permission, index) => [permission, statuses[index]])),
     );
@@ -158,6 +192,15 @@ describe('createNativeLocationProvider', () => {
 
     Geolocation.getCurrentPosition.mockImplementation((_, onError) => onError({ code: 2 }));
     await expect(getCurrentPosition()).rejects.toThrow('code 2');
+  });
+});
+
+describe('createNativeStorage', () => {
+  test('remove throws for a failed write, but not for a missing key', () => {
+    createMMKV.mockReturnValue({ remove: () => false, contains: (key) => key === 'storedKey' });
+    const storage = createNativeStorage();
+    expect(() => storage.remove('storedKey')).toThrow("key 'storedKey'");
+    expect(() => storage.remove('missingKey')).not.toThrow();
   });
 });
 
