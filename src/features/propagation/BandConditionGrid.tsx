@@ -57,6 +57,8 @@ export function BandConditionGrid({
   const splitIndex = Math.ceil(rows.length / 2);
   return (
     <View
+      // Fabric would flatten a view that has only layout styles, and drop its label.
+      collapsable={false}
       role="img"
       aria-label={rows.map(describeConditions).join(' ')}
       style={[layout.wrappingRow, styles.grid]}
