@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export type AdConsent = 'unknown' | 'granted' | 'denied';
+type AdConsent = 'unknown' | 'granted' | 'denied';
 
 export interface AdNetworkStatus {
   /** `false` while a legally required consent form has no answer. */

@@ -5,6 +5,8 @@ import { LinkRow } from '../../ui/LinkRow';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useAds } from '../ads/AdsProvider';
+import { DefinitionListLink } from './DefinitionList';
+import { PRIVACY_POLICY } from './privacyPolicy';
 
 const CONSENT_OPTIONS = [
   { value: 'denied', label: 'Decline' },
@@ -53,6 +55,7 @@ export function AdPrivacyCard() {
           message="Check your connection and try again."
         />
       )}
+      <DefinitionListLink title="Privacy policy" textsByTitle={PRIVACY_POLICY} />
     </Card>
   );
 }

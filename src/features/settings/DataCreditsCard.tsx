@@ -1,9 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { Dialog } from '../../ui/Dialog';
-import { LinkRow } from '../../ui/LinkRow';
+import { DefinitionList, DefinitionListLink } from './DefinitionList';
 import { LICENSE_NOTICES } from './generated/licenseNotices';
 
 const SOURCES_BY_SUBJECT = {
@@ -18,28 +14,11 @@ const SOURCES_BY_SUBJECT = {
   'Magnetic declination': 'World Magnetic Model 2025 (NOAA NCEI and the British Geological Survey)',
 };
 
-function DefinitionList({ textsByTitle }: { textsByTitle: Record<string, string> }) {
-  return Object.entries(textsByTitle).map(([title, text]) => (
-    <View key={title} accessible>
-      <AppText>{title}</AppText>
-      <AppText variant="small" tone="secondary">
-        {text}
-      </AppText>
-    </View>
-  ));
-}
-
 export function DataCreditsCard() {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <Card title="Data credits">
       <DefinitionList textsByTitle={SOURCES_BY_SUBJECT} />
-      <LinkRow title="Copyright notices" onPress={() => setIsDialogOpen(true)} />
-      {isDialogOpen && (
-        <Dialog title="Copyright notices" onClose={() => setIsDialogOpen(false)}>
-          <DefinitionList textsByTitle={LICENSE_NOTICES} />
-        </Dialog>
-      )}
+      <DefinitionListLink title="Copyright notices" textsByTitle={LICENSE_NOTICES} />
     </Card>
   );
 }

@@ -263,3 +263,9 @@ test('credits name the sources without links, and open the copyright notices', a
   await pressControl('button', 'Close');
   expect(screen.queryByText(/SIL Open Font License/)).toBeNull();
 });
+
+test('the privacy policy opens inside the app', async () => {
+  await renderSettings();
+  await pressControl('button', 'Privacy policy');
+  expect(screen.getByText(/never stored, sent or shared/)).toBeOnTheScreen();
+});
