@@ -2,6 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapScreen } from '../features/map/MapScreen';
 import { BandOutlookScreen } from '../features/outlook/BandOutlookScreen';
 import { useCountryTableRefresh } from '../features/prefix/useCountryTableRefresh';
@@ -26,9 +27,16 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export function RootStack() {
   useCountryTableRefresh();
   usePropagationAutoRefresh();
+  const { left, right } = useSafeAreaInsets();
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+    <Stack.Navigator
+      screenOptions={{ ...SCREEN_OPTIONS, contentStyle: { paddingLeft: left, paddingRight: right } }}
+    >
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        options={{ headerShown: false, contentStyle: null }}
+      />
       <Stack.Screen name="Station" component={StationScreen} options={getStationOptions} />
       <Stack.Group screenLayout={({ children }) => <StationAccent>{children}</StationAccent>}>
         <Stack.Screen name="Map" component={MapScreen} />

@@ -17,6 +17,13 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// React Native builds this signal on `setTimeout`. Node's version ignores fake timers.
+AbortSignal.timeout = (timeoutMs) => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), timeoutMs).unref();
+  return controller.signal;
+};
+
 beforeEach(() => {
   mockServices(() => undefined);
 });
