@@ -59,6 +59,10 @@ const LICENSES = [
   { callsign: 'W3HX', lastName: 'Revoked', status: 'T', grantDate: '2020-01-01' },
   { callsign: 'W3HX', lastName: 'Superseded', grantDate: '2012-01-01' },
   { callsign: 'W3HXA' },
+  { callsign: 'W6RS', city: 'Rancho Santa Margari' },
+  { callsign: 'W8TW', city: 'Shelby twp' },
+  { callsign: 'W7TMP', status: 'C', grantDate: '2020-01-01', previousCallsign: 'W7BCK', frn: '0090000078' },
+  { callsign: 'W7BCK', status: 'E', previousCallsign: 'W7TMP', frn: '0090000078' },
   { callsign: '', lastName: 'Uncalled' },
 ].map((fields, index) =>
   createLicense({
@@ -156,6 +160,8 @@ describe.each([
     ['N1MC N2JJ', ['Mount Vernon', 'mt. vernon']],
     ['KP4JM KP4JN', ['Mayagüez', 'mayaguez']],
     ['N1DC', ['north las vegas', 'N Las Vegas']],
+    ['W6RS', ['Rancho Santa Margarita']],
+    ['W8TW', ['Shelby Township', 'shelby twp.']],
     ['N1SO', ['winston salem', 'winston']],
     ['', ['%', 'fort w_rth', '\\', '.', 'paul']],
   ])('finds "%s" by the cities %j', async (expected, cities) => {
@@ -213,6 +219,7 @@ describe.each([
   test('returns every license of a callsign, the active one first and then by grant date', async () => {
     const names = (await repository.findHistory('W3HX')).map(({ name }) => name.split(',')[0]);
     expect(names).toEqual(['Current', 'Superseded', 'Revoked', 'First']);
+    expect(await repository.findHistory('W7BCK')).toMatchObject([{ successorCallsign: null }]);
     expect(await repository.findHistory('N0NE')).toEqual([]);
     expect(await repository.findHistory('KD9XYZ')).toMatchObject([
       { status: 'C', cancellationDate: '2022-03-14', successorCallsign: 'K9ZZQ' },

@@ -37,7 +37,8 @@ function toDetail(license: FccLicense, allLicenses: readonly FccLicense[]): Lice
       other.hasAmateurRecord &&
       other.previousCallsign === callsign &&
       other.callsign !== callsign &&
-      other.frn === frn,
+      other.frn === frn &&
+      other.grantDate >= license.grantDate,
   );
   return {
     ...toSummary(license),

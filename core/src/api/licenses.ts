@@ -63,11 +63,20 @@ const searchTextSchema = z
   .string()
   .max(MAX_SEARCH_TEXT_LENGTH, `Use at most ${MAX_SEARCH_TEXT_LENGTH} characters`);
 
-const stateInputSchema = z
-  .string()
-  .transform((text) => text.toUpperCase())
-  .transform((text) => US_STATES.find(({ code, name }) => code === text || name.toUpperCase() === text)?.code)
-  .pipe(z.string('Choose a US state or territory'));
+function findStateCode(text: string): string | undefined {
+  const upperCaseText = text.toUpperCase();
+  return US_STATES.find(({ code, name }) => code === upperCaseText || name.toUpperCase() === upperCaseText)
+    ?.code;
+}
+
+/** Reads "Newington, CT" in the city field as a city and a state, unless another state is chosen. */
+function splitCityAndState<Query extends { city?: string; state?: string }>(query: Query): Query {
+  const [, city, stateText = ''] = /^([^,]+),\s*([^,]+)$/.exec(query.city ?? '') ?? [];
+  const state = findStateCode(stateText);
+  return state && (query.state ?? state) === state ? { ...query, city, state } : query;
+}
+
+const stateInputSchema = z.string().transform(findStateCode).pipe(z.string('Choose a US state or territory'));
 
 const zipInputSchema = z
   .string()
@@ -100,7 +109,8 @@ export const searchQuerySchema = z
   .refine(
     ({ name, city, state, zip, operClass }) => name ?? city ?? state ?? zip ?? operClass,
     'Fill in at least one field',
-  );
+  )
+  .transform(splitCityAndState);
 
 /** Part of a callsign, or a miscopied one. Text that no callsign contains matches nothing. */
 const callsignTextSchema = z

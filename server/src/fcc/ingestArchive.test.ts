@@ -288,6 +288,13 @@ describe('daily archive', () => {
     ]);
   });
 
+  test('indexes a middle initial that the entity name omits', async () => {
+    const members = listLines([{ ...LICENSES[0], middleInitial: 'Q' }]);
+    members.EN[0] = members.EN[0].replace('Sample, Pat Q', 'Sample, Pat');
+    await ingestDaily(1, [], { members });
+    expect(await searchCallsigns('Pat Q. Sample')).toEqual(['K1AAA']);
+  });
+
   test.each([[[0, 1]], [[1, 0]]])(
     'keeps the later of two HD records of a license, in order %j',
     async (order) => {

@@ -1,5 +1,6 @@
+import { clearValidators } from '../upstream/downloadValidators';
 import { ArchiveReader } from './archive/ArchiveReader';
-import type { Archive, DatasetName } from './archive/openArchive';
+import { FILE_NAME_PREFIXES, type Archive, type DatasetName } from './archive/openArchive';
 import { applicationDataset } from './datasets/applicationDataset';
 import type { Dataset } from './datasets/Dataset';
 import { licenseDataset } from './datasets/licenseDataset';
@@ -69,6 +70,8 @@ export async function loadArchive(
       await indexStagingTables(session, tables, derivationStatements);
       await runPublishingTransaction(session, async (client) => {
         await recordIngest(client, summary);
+        // Archives that the nightly job has loaded can be newer than the data again.
+        if (isForced) await clearValidators(client, `%/${FILE_NAME_PREFIXES[dataset]}_am%.zip`);
         await replaceServedTables(client, tables);
       });
     } else {

@@ -6,6 +6,7 @@ import {
   formatLicenseMembers,
 } from '../../../dev/fccArchive';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
+import { ingestMembers } from '../../../test/support/ingestMembers';
 import { resetFccTables } from '../../../test/support/resetFccTables';
 import { startLoopbackServer } from '../../../test/support/startLoopbackServer';
 import { createLogger } from '../logger';
@@ -107,6 +108,15 @@ test('catches up after more than a week through the new weekly', async () => {
   await publishDailies(14, 15, 16, 17, 18, 19, 20);
   await runUpdate();
   expect(await readIngestLog()).toEqual(['weekly 5', 'weekly 19', 'daily 20', 'daily 21']);
+});
+
+test('loads the dailies again after an older weekly was forced', async () => {
+  await publishDailies(6);
+  await runUpdate();
+  const members = formatLicenseMembers([createLicense({ systemId: 100, callsign: 'K0AA' })]);
+  await ingestMembers(database.pool, { createdAt: getTime(5), members, isForced: true });
+  await runUpdate();
+  expect(await readIngestLog()).toEqual(['weekly 5', 'daily 7', 'weekly 5', 'daily 7']);
 });
 
 test('loads nothing past a failed weekly, says why, and recovers', async () => {

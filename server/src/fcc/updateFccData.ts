@@ -2,14 +2,18 @@ import { DAY_MS } from '@callsign-lookup/core';
 import type { Pool } from 'pg';
 import type { Logger } from '../logger';
 import { readConditionalHeaders, saveValidators } from '../upstream/downloadValidators';
-import { openArchive, WEEKDAY_NAMES, type Archive, type DatasetName } from './archive/openArchive';
+import {
+  FILE_NAME_PREFIXES,
+  openArchive,
+  WEEKDAY_NAMES,
+  type Archive,
+  type DatasetName,
+} from './archive/openArchive';
 import { downloadArchive, runWithDownloadDirectory } from './downloadArchive';
 import { IngestError, MissingArchiveError, RefusedArchiveError } from './IngestError';
-import { findArchiveTime } from './ingestLog';
+import { findArchiveTime, findWeeklyRecordCount } from './ingestLog';
 import { loadArchive } from './loadArchive';
 import { runIngestSession, type IngestSession } from './runIngestSession';
-
-const FILE_NAME_PREFIXES: Record<DatasetName, string> = { licenses: 'l', applications: 'a' };
 
 interface UpdateOptions {
   pool: Pool;
@@ -79,6 +83,11 @@ async function updateDataset(
   }
   const servedTime = await findArchiveTime(context.pool, context.dataset);
   if (!servedTime) return;
+  if ((await findWeeklyRecordCount(context.pool, context.dataset)) === 0)
+    context.logger.warn(
+      { fileName: weeklyName },
+      'the data is only dailies: ingest the weekly archive with --force',
+    );
 
   // Daily names are reused each week, so only the archives themselves tell their order.
   const dailies: ChangedArchive[] = [];

@@ -52,6 +52,8 @@ test.each([
   ['name=&city=+&state=ct&zip=&operClass=extra&page=', CALLSIGNS.slice(0, 25), 1, true],
   ['state=Connecticut&page=3', CALLSIGNS.slice(50), 3, false],
   ['zip=06111-1234&page=2', CALLSIGNS.slice(25, 50), 2, false],
+  ['city=springfield,+ct&page=3', CALLSIGNS.slice(50), 3, false],
+  ['city=Springfield,+Ohio', [], 1, false],
   ['zip=061121234', CALLSIGNS.slice(50), 1, false],
   ['state=CT&page=200', [], 200, false],
 ])('/search?%s returns its page', async (query, results, page, hasMore) => {

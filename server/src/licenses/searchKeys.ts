@@ -1,7 +1,9 @@
 // The ingest stores these keys and a search compares with them. A change takes effect with the next weekly ingest.
 
 /** Keeps an index row below PostgreSQL's limit. The FCC's longest name field has 200 characters. */
-const MAX_KEY_LENGTH = 300;
+const MAX_NAME_KEY_LENGTH = 300;
+/** The FCC cuts a city at 20 characters, of which up to three are spaces. */
+const MAX_CITY_KEY_LENGTH = 17;
 
 /** U+0092 is the Windows-1252 apostrophe decoded as Latin-1. */
 const APOSTROPHES = /['`´‘’ʻʼ′＇\u0092]/g;
@@ -22,11 +24,24 @@ const EXPANSIONS = new Map(
   Object.entries({ ST: 'SAINT', STE: 'SAINTE', FT: 'FORT', MT: 'MOUNT', '&': 'AND' }),
 );
 const SYNONYMS = new Map([...EXPANSIONS, ...[...EXPANSIONS].map(([short, long]) => [long, short] as const)]);
+const CITY_EXPANSIONS = new Map([
+  ...EXPANSIONS,
+  ...Object.entries({
+    BCH: 'BEACH',
+    CTR: 'CENTER',
+    HTS: 'HEIGHTS',
+    JCT: 'JUNCTION',
+    SPGS: 'SPRINGS',
+    TWP: 'TOWNSHIP',
+  }),
+]);
 const DIRECTIONS = new Map(Object.entries({ N: 'NORTH', E: 'EAST', S: 'SOUTH', W: 'WEST' }));
 
-/** These match the nine names and cities in ten that need no Unicode folding and have no alternative spelling. */
+/** These match the nine names and cities in ten that need no Unicode folding. */
 const PLAIN_NAME = /^([A-Z]+)(?: (JR|SR|III?))?, ([A-Z]+)( [A-Z])?$/;
-const PLAIN_CITY = /^(?!STE )([A-Z]{3,})(?: (?!STE$)([A-Z]{3,}))?$/;
+const PLAIN_CITY = /^[A-Z]+(?: [A-Z]+)*$/;
+/** No abbreviation has five letters. */
+const ONE_WORD_CITY = new RegExp(`^[A-Z]{5,${MAX_CITY_KEY_LENGTH}}$`);
 
 interface NameKey {
   key: string;
@@ -50,14 +65,15 @@ function splitWords(text: string): string[] {
 
 /** Returns the same key for "St. Paul" and "Saint Paul", and for "La Grange" and "LaGrange". */
 export function buildCityKey(city: string): string {
-  const plain = PLAIN_CITY.exec(city.toUpperCase());
-  const key = plain
-    ? plain[1]! + (plain[2] ?? '')
-    : splitWords(city)
-        .map((word, index, words) => (index === 0 && words.length > 1 && DIRECTIONS.get(word)) || word)
-        .map((word) => EXPANSIONS.get(word) ?? word)
-        .join('');
-  return key.slice(0, MAX_KEY_LENGTH);
+  const upperCaseCity = city.toUpperCase();
+  if (ONE_WORD_CITY.test(upperCaseCity)) return upperCaseCity;
+  const words = PLAIN_CITY.test(upperCaseCity) ? upperCaseCity.split(' ') : splitWords(city);
+  let key = '';
+  for (const word of words) {
+    const direction = key === '' && words.length > 1 ? DIRECTIONS.get(word) : undefined;
+    key += direction ?? CITY_EXPANSIONS.get(word) ?? word;
+  }
+  return key.slice(0, MAX_CITY_KEY_LENGTH);
 }
 
 /** Returns the other words that people type for `name`: DELACRUZ, SMITHJONES, O and BRIEN, SAINT for ST. */
@@ -85,7 +101,7 @@ function buildRotations(words: string[], ending: string): NameKey[] {
       while (length < word.length && word[length] === otherWord[length]) length++;
       sharedPrefixLength = Math.max(sharedPrefixLength, length);
     }
-    return { key: (key + ending).slice(0, MAX_KEY_LENGTH), sharedPrefixLength };
+    return { key: (key + ending).slice(0, MAX_NAME_KEY_LENGTH), sharedPrefixLength };
   });
 }
 

@@ -27,3 +27,8 @@ export async function saveValidators(
     [fileName, responseHeaders.get('ETag'), responseHeaders.get('Last-Modified')],
   );
 }
+
+/** Makes the next request unconditional for each file whose name matches the LIKE pattern `fileNamePattern`. */
+export async function clearValidators(client: PoolClient, fileNamePattern: string): Promise<void> {
+  await client.query('DELETE FROM reference_downloads WHERE file_name LIKE $1', [fileNamePattern]);
+}

@@ -13,6 +13,8 @@ const DAILY_FILE_NAME_PATTERN = new RegExp(`([al])_am_(?:${WEEKDAY_NAMES.join('|
 
 export type DatasetName = 'licenses' | 'applications';
 
+export const FILE_NAME_PREFIXES: Record<DatasetName, string> = { licenses: 'l', applications: 'a' };
+
 export interface Archive {
   dataset: DatasetName;
   /** A weekly archive holds the whole dataset, a daily archive the records that changed on one day. */
@@ -41,7 +43,7 @@ export async function openArchive(archivePath: string): Promise<Archive> {
     (recordType) => findMember(recordType) ?? lineCounts.has(recordType),
   );
   return {
-    dataset: hasApplications || dailyPrefix === 'a' ? 'applications' : 'licenses',
+    dataset: hasApplications || dailyPrefix === FILE_NAME_PREFIXES.applications ? 'applications' : 'licenses',
     period: hasDailyPaths || dailyPrefix ? 'daily' : 'weekly',
     createdAt,
     isEmpty: !['HD', 'AD'].some((recordType) => findMember(recordType)?.entry.uncompressedSize),

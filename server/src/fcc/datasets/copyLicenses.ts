@@ -44,6 +44,13 @@ function composeName(entity: FccRecord): string {
     .join(', ');
 }
 
+/** In some records `entity_name` omits the middle initial. */
+function getSearchableName(entity: FccRecord): string {
+  const name = entity.getText(EN.entityName) || composeName(entity);
+  const isComplete = name[name.length - 2] === ' ' || entity.isEmpty(EN.middleInitial);
+  return isComplete ? name : `${name} ${entity.getText(EN.middleInitial)}`;
+}
+
 function encodeFilterColumns(
   encoder: CopyEncoder,
   { columns }: LicenseJoin,
@@ -94,8 +101,7 @@ function createLicenseEncoder(licenses: CopyEncoder, names: CopyEncoder) {
     encodeJoinColumns(licenses, join, rowIndex);
     encodeEntityColumns(licenses, entity);
     if (!isSearchable) return;
-    const name = entity.getText(EN.entityName) || composeName(entity);
-    for (const { key, sharedPrefixLength } of buildNameKeys(name)) {
+    for (const { key, sharedPrefixLength } of buildNameKeys(getSearchableName(entity))) {
       names.startRow(NAME_COLUMNS.length);
       names.writeEncodedColumns(licenses, filtersStart, filtersEnd);
       names.writeText(key);

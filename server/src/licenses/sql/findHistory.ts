@@ -3,12 +3,12 @@ import type { Pool } from 'pg';
 import { LICENSE_TYPES_BY_CODE } from '../fccCodes';
 import { CURRENT_LICENSE_ORDER, decodeColumn, formatDateColumn, SUMMARY_COLUMNS } from './fragments';
 
-/** A callsign change ends one license and creates another with the same FRN. */
+/** A callsign change ends one license and creates a later one with the same FRN. */
 const SUCCESSOR_CALLSIGN = `(
   SELECT callsign FROM licenses successor
   WHERE previous_callsign = license.callsign AND previous_callsign <> '' AND callsign <> license.callsign
-    AND frn = license.frn AND license.frn <> '' AND license.status <> 'A'
-  ORDER BY id < license.id, id LIMIT 1)`;
+    AND frn = license.frn AND license.frn <> '' AND license.status <> 'A' AND grant_date >= license.grant_date
+  ORDER BY id LIMIT 1)`;
 
 const HISTORY_QUERY = `
   SELECT id, ${SUMMARY_COLUMNS},
