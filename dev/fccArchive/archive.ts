@@ -56,7 +56,7 @@ function* encodeLines(lines: Iterable<string> | Buffer): Generator<Buffer, numbe
 }
 
 /** Returns a ZIP archive in the FCC's layout, in constant memory. As at the FCC, an empty member is omitted. */
-export function streamArchive({ createdAt, members }: ArchiveContent): Readable {
+function streamArchive({ createdAt, members }: ArchiveContent): Readable {
   const zipFile = new ZipFile();
   const output = zipFile.outputStream.pipe(new PassThrough());
   const lineCounts = new Map<string, number>();

@@ -56,7 +56,6 @@ export const vanityApplicationsResponseSchema = z.object({
   updatedAt: z.iso.datetime(),
 });
 
-export type VanitySortKey = (typeof VANITY_SORT_KEYS)[number];
 export type VanitySearchQuery = z.output<typeof vanitySearchQuerySchema>;
 export type VanityCallsign = z.infer<typeof vanityCallsignSchema>;
 export type VanitySearchResponse = z.infer<typeof vanitySearchResponseSchema>;

@@ -17,9 +17,11 @@ type VanityPatternValidation =
 const CALLSIGN_LENGTHS = [4, 5, 6];
 const MAX_NARROWER_PATTERN_COUNT = 4;
 
-/** Matches normalized text such as "1×2", "1X2INAREA4", "2BY1,4" and "2×2INTHEPACIFIC". */
-const FORMAT_QUERY =
-  /^([12])(?:[X×]|-?BY-?)([123])(?:[,:/-]?(?:IN)?(?:THE)?(?:(?:CALL)?AREA|DISTRICT)?(?:(\d)|(ALASKA|CARIBBEAN|PACIFIC)))?$/;
+/** Matches normalized text that starts with a format, such as "1×2" or "2BY1". No US callsign starts with a digit. */
+const FORMAT_QUERY = /^(\d)(?:[X×]|-?BY-?)(\d)(?:S|CALL(?:SIGN)?S?)?(.*)$/;
+/** Matches the rest, such as "", ",4", "INAREA4", "IN4LAND" or "INTHEPACIFIC". The FCC's region 10 has digit 0. */
+const AREA_QUERY =
+  /^(?:[,:/-]?(?:IN)?(?:THE)?(?:CALL)?(?:AREA|DISTRICT|REGION)?(?:(?:1(?=0))?(\d)(?:-?LAND)?|(ALASKA|CARIBBEAN|PACIFIC)))?$/;
 
 /** Whether `text` is meant as a pattern: it has a wildcard, or names a format. */
 export function isVanityPattern(text: string): boolean {
@@ -79,20 +81,31 @@ export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
 }
 
+function validateFormatQuery(
+  text: string,
+  prefixLength: number,
+  suffixLength: number,
+  areaText: string,
+): VanityPatternValidation {
+  const areaMatch = AREA_QUERY.exec(areaText);
+  if (!areaMatch)
+    return createRefusal('Name an area from 0 to 9, Alaska, Caribbean or Pacific, as in 1×2 in area 4');
+  const [, digit, regionName] = areaMatch;
+  const region = digit ? 'contiguous' : regionName?.toLowerCase();
+  return validateMasks(
+    text,
+    ['?'.repeat(prefixLength) + (digit ?? '?') + '?'.repeat(suffixLength)],
+    (block) =>
+      block.format === `${prefixLength}×${suffixLength}` && block.region === (region ?? block.region),
+  );
+}
+
 /** Reads a wildcard pattern (`K1??`, `W?ABC`, `*1AW`) or a format and call area ("1×2 in area 4"). */
 export function validateVanityPattern(input: string): VanityPatternValidation {
   const text = normalizeCallsignText(input);
-  const [, prefixLength, suffixLength, digit, regionName] = FORMAT_QUERY.exec(text) ?? [];
-  if (prefixLength && suffixLength) {
-    const mask = '?'.repeat(Number(prefixLength)) + (digit ?? '?') + '?'.repeat(Number(suffixLength));
-    const region = digit ? 'contiguous' : regionName?.toLowerCase();
-    return validateMasks(
-      text,
-      [mask],
-      (block) =>
-        block.format === `${prefixLength}×${suffixLength}` && block.region === (region ?? block.region),
-    );
-  }
+  const [, prefixLength, suffixLength, areaText] = FORMAT_QUERY.exec(text) ?? [];
+  if (areaText !== undefined)
+    return validateFormatQuery(text, Number(prefixLength), Number(suffixLength), areaText);
   if (/[^A-Z0-9?*]/.test(text)) {
     return createRefusal('Use letters, digits and ?, as in K1??, or a format, as in 1×2 in area 4');
   }

@@ -11,6 +11,7 @@ import {
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
+import { describeLicenseStatus } from './describeLicenseStatus';
 import { useFccDate } from './useFccDate';
 import { formatDataDate } from './vanityMessages';
 
@@ -43,7 +44,13 @@ export function DatesCard({ licenses: [license], updatedAt }: LicensesResponse) 
       : null;
   return (
     <Card title="Dates">
-      {isHeld && <AppText>{describeTerm(license.expiryDate, today)}</AppText>}
+      {isHeld && (
+        <AppText>
+          {license.status === 'A'
+            ? describeTerm(license.expiryDate, today)
+            : `${describeLicenseStatus(license)}: the call stays assigned until the FCC decides.`}
+        </AppText>
+      )}
       {reassignmentDate !== null && (
         <View>
           <AppText variant="heading">

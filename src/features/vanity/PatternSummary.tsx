@@ -12,11 +12,14 @@ export function PatternSummary({ stateCounts, updatedAt, applicationsUpdatedAt }
     `${formatQuantity(assigned + waiting + notInRecords, 'call')}: ${formatCount(assigned)}\u00A0assigned, ` +
     `${formatCount(waiting)}\u00A0in a waiting period, ${formatCount(notInRecords)}\u00A0not in current records`;
   useAnnouncement(summary);
+  // A row without a badge is only as current as the applications, which are loaded separately.
+  const oldestUpdatedAt =
+    applicationsUpdatedAt !== null && applicationsUpdatedAt < updatedAt ? applicationsUpdatedAt : updatedAt;
   return (
     <View style={[layout.tightStack, layout.bottomBorder, styles.summary]}>
       <AppText variant="heading">{summary}</AppText>
       <AppText variant="small" tone="secondary">
-        {`${GRACE_PERIOD_NOTE} ${formatDataDate(updatedAt)}.`}
+        {`${GRACE_PERIOD_NOTE} ${formatDataDate(oldestUpdatedAt)}.`}
       </AppText>
       {applicationsUpdatedAt === null && (
         <AppText variant="small" tone="warning">

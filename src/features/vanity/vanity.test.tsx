@@ -230,6 +230,12 @@ describe('research', () => {
     await expectText('Cannot be reassigned before May 4, 2027 (estimate)');
   });
 
+  test('does not describe a license whose termination is pending as active', async () => {
+    mockVanityServices({ licenses: [createLicenseDetail({ status: 'X' })] });
+    await renderResearch();
+    await expectText('Termination pending: the call stays assigned until the FCC decides.');
+  });
+
   test('applies the 30-day rule to a backdated cancellation', async () => {
     const license = createLicenseDetail({
       status: 'C',
@@ -312,6 +318,13 @@ describe('pattern search', () => {
       name: 'CallsignResearch',
       params: { callsign: 'KL7A' },
     });
+  });
+
+  test('dates the list by the older of the licenses and the applications', async () => {
+    const applicationsUpdatedAt = '2026-12-20T13:00:00.000Z';
+    mockVanityServices({ searchPage: createSearchPage([{ callsign: 'K1AA' }], { applicationsUpdatedAt }) });
+    await renderAndSubmit('K1??');
+    await expectText(/FCC data as of Dec 20, 2026/);
   });
 
   test('sends the format, the area, the filters and the order', async () => {
