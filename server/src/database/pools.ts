@@ -1,4 +1,4 @@
-import { Pool, type PoolConfig } from 'pg';
+import { Pool, type ClientBase, type PoolConfig } from 'pg';
 import type { Logger } from '../logger';
 
 const STATEMENT_TIMEOUT_MS = 2_000;
@@ -6,6 +6,14 @@ const ACQUIRE_TIMEOUT_MS = 2_000;
 const NETWORK_MARGIN_MS = 500;
 const JOB_CONNECTION_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
+/** By default, PostgreSQL keeps the advisory locks of a host that lost power or its network for over two hours. */
+const SERVER_KEEP_ALIVE_STATEMENTS =
+  'SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3';
+
+/** Replaces start-up parameters, which poolers such as PgBouncer refuse. The pool awaits the result. */
+function createSessionInitializer(statements: string): (client: ClientBase) => unknown {
+  return (client) => client.query(statements);
+}
 
 function createPool(config: PoolConfig, logger: Logger): Pool {
   const pool = new Pool({ keepAlive: true, keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS, ...config });
@@ -31,7 +39,7 @@ export function createRequestPool(
       max: poolSize,
       min: poolSize,
       connectionTimeoutMillis: acquireTimeoutMs,
-      statement_timeout: statementTimeoutMs,
+      onConnect: createSessionInitializer(`SET statement_timeout = ${statementTimeoutMs}`),
       // Enforced by the client, for a network that drops packets without closing the connection.
       query_timeout: statementTimeoutMs + NETWORK_MARGIN_MS,
     },
@@ -46,6 +54,7 @@ export function createJobPool(databaseUrl: string, logger: Logger): Pool {
       connectionString: databaseUrl,
       application_name: 'callsign-lookup-job',
       connectionTimeoutMillis: JOB_CONNECTION_TIMEOUT_MS,
+      onConnect: createSessionInitializer(SERVER_KEEP_ALIVE_STATEMENTS),
     },
     logger,
   );

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import type { LicenseRepository } from '../licenses/LicenseRepository';
-import { ApiError } from './ApiError';
+import { requireLoadedData } from './requireLoadedData';
 
 export function createHealthRouter(licenseRepository: LicenseRepository): Router {
   return Router()
@@ -8,8 +8,7 @@ export function createHealthRouter(licenseRepository: LicenseRepository): Router
       response.json({ status: 'ok' });
     })
     .get('/readyz', async (_request, response) => {
-      const updatedAt = await licenseRepository.findUpdatedAt();
-      if (updatedAt === null) throw new ApiError('unavailable', 'no FCC archive has been loaded');
+      const updatedAt = requireLoadedData(await licenseRepository.findUpdatedAt(), 'FCC data');
       const ageSeconds = Math.max(Math.round((Date.now() - updatedAt.getTime()) / 1000), 0);
       response.json({ status: 'ready', updatedAt, ageSeconds });
     });

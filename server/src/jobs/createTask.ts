@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Task } from 'graphile-worker';
 import type { Pool } from 'pg';
+import { runWithAdvisoryLock } from '../database/runWithAdvisoryLock';
 import type { Logger } from '../logger';
 
 const RECONNECT_INTERVAL_MS = 1_000;
@@ -32,24 +33,6 @@ async function waitForDatabase({ pool, logger, signal }: JobContext): Promise<vo
   }
 }
 
-/**
- * Skips `job` while another worker runs it. An advisory lock ends with its process, whereas a graphile-worker
- * named queue stays locked for four hours after a crash.
- */
-async function runExclusively(job: ScheduledJob, queuePool: Pool, context: JobContext): Promise<void> {
-  const lockClient = await queuePool.connect();
-  try {
-    const { rowCount } = await lockClient.query(
-      "SELECT WHERE pg_try_advisory_lock(hashtext('job'), hashtext($1))",
-      [job.name],
-    );
-    if (rowCount === 1) await job.run(context);
-    else context.logger.info('job skipped: another worker is running it');
-  } finally {
-    lockClient.release(true);
-  }
-}
-
 export function createTask(
   job: ScheduledJob,
   queuePool: Pool,
@@ -58,7 +41,13 @@ export function createTask(
   return async (_payload, { abortSignal }) => {
     const context = { pool, logger: logger.child({ job: job.name }), signal: abortSignal };
     try {
-      await runExclusively(job, queuePool, context);
+      // A graphile-worker named queue would stay locked for four hours after a crash.
+      await runWithAdvisoryLock(
+        queuePool,
+        `job:${job.name}`,
+        () => job.run(context),
+        () => context.logger.info('job skipped: another worker is running it'),
+      );
     } catch (error) {
       // The message can quote a download, and is stored in a text column, which rejects NUL.
       if (error instanceof Error && error.message.includes('\0'))

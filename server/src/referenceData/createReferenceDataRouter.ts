@@ -2,6 +2,7 @@ import { Router } from 'express';
 import type { Pool } from 'pg';
 import { ApiError } from '../http/ApiError';
 import { parseCallsignParameter } from '../http/parseCallsignParameter';
+import { requireLoadedData } from '../http/requireLoadedData';
 import { findCountryFile } from './countryFile';
 import { findLotwActivity } from './lotwActivity';
 
@@ -12,8 +13,7 @@ export function createReferenceDataRouter(pool: Pool): Router {
   return Router()
     .get('/lotw/:call', async (request, response) => {
       const activity = await findLotwActivity(pool, parseCallsignParameter(request.params.call));
-      if (activity === null) throw new ApiError('unavailable', 'the LoTW activity file has not been loaded');
-      response.json(activity);
+      response.json(requireLoadedData(activity, 'LoTW activity file'));
     })
     .get('/country-file', async (request, response) => {
       const knownReleaseDate = RELEASE_DATE_PATTERN.exec(request.get('If-None-Match') ?? '')?.[0];

@@ -10,10 +10,10 @@ import { Router } from 'express';
 import { ApiError } from '../http/ApiError';
 import { parseCallsignParameter } from '../http/parseCallsignParameter';
 import { parseRequest } from '../http/parseRequest';
+import { requireLoadedData } from '../http/requireLoadedData';
 import { searchCallsigns } from './searchCallsigns';
 import type { VanityRepository } from './VanityRepository';
 
-/** Before its first ingest each route is a 503: an empty table would report every callsign as not in the records. */
 export function createVanityRouter(repository: VanityRepository, getTime: () => number = Date.now): Router {
   return Router()
     .get('/vanity/search', async (request, response) => {
@@ -25,24 +25,24 @@ export function createVanityRouter(repository: VanityRepository, getTime: () => 
         repository.findArchiveTime('licenses'),
         repository.findArchiveTime('applications'),
       ]);
-      if (!licensesTime) throw new ApiError('unavailable', 'no FCC license archive is loaded');
+      const updatedAt = requireLoadedData(licensesTime, 'FCC data').toISOString();
       response.json({
         ...(await searchCallsigns(repository, callsigns, query, toFccDate(getTime()))),
-        updatedAt: licensesTime.toISOString(),
+        updatedAt,
         applicationsUpdatedAt: applicationsTime?.toISOString() ?? null,
       } satisfies VanitySearchResponse);
     })
     .get('/vanity/applications/:call', async (request, response) => {
       const { baseCallsign } = parseCallsignParameter(request.params.call);
       const applicationsTime = await repository.findArchiveTime('applications');
-      if (!applicationsTime) throw new ApiError('unavailable', 'no FCC application archive is loaded');
+      const updatedAt = requireLoadedData(applicationsTime, 'FCC application data').toISOString();
       const requestCounts = await repository.countPendingRequests([baseCallsign]);
       response.json({
         receipts: requestCounts.map(({ receiptDate, applicationCount }) => ({
           receiptDate,
           applicationCount,
         })),
-        updatedAt: applicationsTime.toISOString(),
+        updatedAt,
       } satisfies VanityApplicationsResponse);
     });
 }
