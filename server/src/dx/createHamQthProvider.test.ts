@@ -141,11 +141,15 @@ test.each([
   ['JSON without a callsign', (response) => response.json({ name: 'Haruki' }), 'malformed body'],
   ['no body', (response) => response.status(204).end(), 'HTTP 204'],
   ['a closed connection', (response) => response.destroy(), 'failed'],
-  ['an oversized body', (response) => response.send(' '.repeat(300_000)), 'exceeds 262144 bytes'],
+  [
+    'an oversized body',
+    (response) => response.send(' '.repeat(300_000)),
+    'exceeds the limit of 262144 bytes',
+  ],
   [
     'a body that is oversized after decompression',
     (response) => response.set('Content-Encoding', 'gzip').send(gzipSync(' '.repeat(5_000_000))),
-    'exceeds 262144 bytes',
+    'exceeds the limit of 262144 bytes',
   ],
 ])('%s is a failure from which the next lookup recovers', async (_name, respond, expectedMessage) => {
   const provider = createProvider();

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { HOUR_MS } from '@callsign-lookup/core';
-import { USER_AGENT } from '../upstream/fetchUpstream';
+import { fetchWithLimits, type LimitedRequest } from '../upstream/fetchWithLimits';
 import type { IngestControls } from './IngestControls';
 import { IngestError, MissingArchiveError } from './IngestError';
 
@@ -27,22 +27,6 @@ interface Download {
   headers: Headers;
 }
 
-async function* readBody(
-  response: Response,
-  maxBytes: number,
-  { onProgress }: IngestControls,
-): AsyncGenerator<Uint8Array> {
-  const declaredByteCount = Number(response.headers.get('Content-Length'));
-  let byteCount = 0;
-  for await (const chunk of response.body ?? []) {
-    byteCount += chunk.length;
-    if (Math.max(byteCount, declaredByteCount) > maxBytes)
-      throw new RangeError(`it exceeds the limit of ${maxBytes} bytes`);
-    onProgress?.('Downloading', declaredByteCount && byteCount / declaredByteCount);
-    yield chunk;
-  }
-}
-
 /** Saves `url` in `outputDirectory` under its own file name. Returns `null` if the server answers 304. */
 export async function downloadArchive(url: string, options: DownloadOptions): Promise<Download | null> {
   const {
@@ -52,30 +36,29 @@ export async function downloadArchive(url: string, options: DownloadOptions): Pr
     maxBytes = MAX_DOWNLOAD_BYTES,
     timeoutMs = DOWNLOAD_TIMEOUT_MS,
   } = options;
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(new Error(`it took more than ${timeoutMs} ms`)), timeoutMs);
+  const request: LimitedRequest = {
+    headers,
+    signal,
+    timeoutMs,
+    maxBodyBytes: maxBytes,
+    redirect: 'manual',
+    onProgress: (fraction) => options.onProgress?.('Downloading', fraction),
+  };
   try {
-    const response = await fetch(url, {
-      headers: { 'User-Agent': USER_AGENT, ...headers },
-      redirect: 'manual',
-      signal: AbortSignal.any(signal ? [signal, controller.signal] : [controller.signal]),
+    return await fetchWithLimits(url, request, async (response, body) => {
+      if (response.status === NOT_MODIFIED) return null;
+      if (MISSING_FILE_STATUSES.includes(response.status))
+        throw new MissingArchiveError(`the server has no such archive (HTTP status ${response.status})`);
+      if (response.status !== 200)
+        throw new IngestError(`the download failed with HTTP status ${response.status}`);
+      const archivePath = path.join(outputDirectory, path.basename(new URL(url).pathname) || 'archive.zip');
+      await pipeline(body, createWriteStream(archivePath));
+      return { archivePath, headers: response.headers };
     });
-    if (response.status === NOT_MODIFIED) return null;
-    if (MISSING_FILE_STATUSES.includes(response.status))
-      throw new MissingArchiveError(`the server has no such archive (HTTP status ${response.status})`);
-    if (response.status !== 200)
-      throw new IngestError(`the download failed with HTTP status ${response.status}`);
-    const archivePath = path.join(outputDirectory, path.basename(new URL(url).pathname) || 'archive.zip');
-    await pipeline(readBody(response, maxBytes, options), createWriteStream(archivePath));
-    return { archivePath, headers: response.headers };
   } catch (error) {
     if (error instanceof IngestError) throw error;
     const { message, cause } = error as Error & { cause?: Error };
     throw new IngestError(`the download is incomplete: ${cause?.message || message}`, { cause: error });
-  } finally {
-    clearTimeout(timer);
-    // Closes the connection of a response whose body was not read.
-    controller.abort();
   }
 }
 

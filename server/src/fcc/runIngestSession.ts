@@ -1,8 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
+import { runWithAdvisoryLock } from '../database/runWithAdvisoryLock';
 import type { IngestControls } from './IngestControls';
 import { IngestError } from './IngestError';
-
-const LOCK_KEY = "hashtext('fcc_ingest')";
 
 export interface IngestSession extends IngestControls {
   pool: Pool;
@@ -10,21 +9,21 @@ export interface IngestSession extends IngestControls {
   lockClient: PoolClient;
 }
 
-/** Runs `operation` under the database's one ingest lock, which PostgreSQL releases if the process dies. */
+/** Runs `operation` under the database's one ingest lock. */
 export async function runIngestSession<Result>(
   options: Omit<IngestSession, 'lockClient'>,
   operation: (session: IngestSession) => Promise<Result>,
 ): Promise<Result> {
-  const lockClient = await options.pool.connect();
   try {
-    const { rowCount } = await lockClient.query(`SELECT WHERE pg_try_advisory_lock(${LOCK_KEY})`);
-    if (rowCount === 0) throw new IngestError('another ingest is running on this database');
-    return await operation({ ...options, lockClient });
+    return await runWithAdvisoryLock(
+      options.pool,
+      'fcc_ingest',
+      (lockClient) => operation({ ...options, lockClient }),
+      () => {
+        throw new IngestError('another ingest is running on this database');
+      },
+    );
   } catch (error) {
     throw options.signal?.aborted ? new IngestError('the ingest was interrupted', { cause: error }) : error;
-  } finally {
-    // Closing the connection also unlocks, but too late for an ingest that starts at once.
-    await lockClient.query('SELECT pg_advisory_unlock_all()').catch(() => undefined);
-    lockClient.release(true);
   }
 }

@@ -184,7 +184,7 @@ describe('country file', () => {
     ['a file that ends after a row', NEWER_COUNTRY_CSV.split('\n').slice(0, -2).join('\n'), 'incomplete'],
     ['an older release', renderCountryFile('2020-01-01'), 'is older than'],
     ['a release with a mistyped year', renderCountryFile('2206-01-01'), 'in the future'],
-    ['an oversized body', 'x'.repeat(3_000_000), 'exceeds 2097152 bytes'],
+    ['an oversized body', 'x'.repeat(3_000_000), 'exceeds the limit of 2097152 bytes'],
   ])('is not replaced by %s', async (_name, content, expectedMessage) => {
     await refreshFile(COUNTRY_FILE, COUNTRY_CSV);
     await expect(refreshFile(COUNTRY_FILE, content)).rejects.toThrow(expectedMessage);
