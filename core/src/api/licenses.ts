@@ -64,14 +64,15 @@ const searchTextSchema = z
   .max(MAX_SEARCH_TEXT_LENGTH, `Use at most ${MAX_SEARCH_TEXT_LENGTH} characters`);
 
 function findStateCode(text: string): string | undefined {
-  const upperCaseText = text.toUpperCase();
+  const upperCaseText = text.replace(/\./g, '').toUpperCase();
   return US_STATES.find(({ code, name }) => code === upperCaseText || name.toUpperCase() === upperCaseText)
     ?.code;
 }
 
-/** Reads "Newington, CT" in the city field as a city and a state, unless another state is chosen. */
+/** Reads "Newington, CT" or "Newington CT" as a city and a state, unless another state is chosen. */
 function splitCityAndState<Query extends { city?: string; state?: string }>(query: Query): Query {
-  const [, city, stateText = ''] = /^([^,]+),\s*([^,]+)$/.exec(query.city ?? '') ?? [];
+  const [, city, stateText = ''] =
+    /^([^,]+?)(?:\s*,\s*|\s+(?=(?:\w\.?){2}$))([^,]+)$/.exec(query.city ?? '') ?? [];
   const state = findStateCode(stateText);
   return state && (query.state ?? state) === state ? { ...query, city, state } : query;
 }

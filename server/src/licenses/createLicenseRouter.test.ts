@@ -54,6 +54,8 @@ test.each([
   ['zip=06111-1234&page=2', CALLSIGNS.slice(25, 50), 2, false],
   ['city=springfield,+ct&page=3', CALLSIGNS.slice(50), 3, false],
   ['city=Springfield,+Ohio', [], 1, false],
+  ['city=Springfield+C.T.&state=CT&page=3', CALLSIGNS.slice(50), 3, false],
+  ['city=Springfield+IL&state=CT', [], 1, false],
   ['zip=061121234', CALLSIGNS.slice(50), 1, false],
   ['state=CT&page=200', [], 200, false],
 ])('/search?%s returns its page', async (query, results, page, hasMore) => {

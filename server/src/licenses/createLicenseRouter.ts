@@ -14,9 +14,9 @@ import {
   type SearchResponse,
 } from '@callsign-lookup/core';
 import { Router } from 'express';
-import { ApiError } from '../http/ApiError';
 import { parseCallsignParameter } from '../http/parseCallsignParameter';
 import { parseRequest } from '../http/parseRequest';
+import { requireLoadedData } from '../http/requireLoadedData';
 import type { LicenseRepository } from './LicenseRepository';
 
 /** `summaries` must have been read with a limit of `pageSize` + 1. */
@@ -31,8 +31,7 @@ export function createLicenseRouter(repository: LicenseRepository): Router {
   async function requireUpdatedAt(): Promise<Date> {
     const updatedAt = await repository.findUpdatedAt();
     hasData = updatedAt !== null;
-    if (!updatedAt) throw new ApiError('unavailable', 'no FCC data has been loaded yet');
-    return updatedAt;
+    return requireLoadedData(updatedAt, 'FCC data');
   }
 
   async function requireData(): Promise<void> {
