@@ -5,14 +5,16 @@ import type { Coordinates, Place } from '../../src/features/map/tiles/tileFormat
 import { WORLD_SIZE_PX } from '../../src/features/map/tiles/tileGrid';
 import { listPolygons, readRegions, type Region } from './readSourceLayers';
 
-const CITY_SPACING_PX = 64;
-/** A suburb this close to a larger city that has no room is not labelled in its place. */
-const SUBURB_DISTANCE_PX = 16;
-/** A region is labelled from the zoom at which a square of its area has sides this long. */
+const CITY_SPACING_PX = 40;
+/** Ranks Hartford above Springfield, and Washington above Baltimore. */
+const CAPITAL_WEIGHT = 1.3;
+/** GeoNames codes of the capitals of countries and of their first-level divisions. */
+const CAPITAL_FEATURE_CODES = ['PPLC', 'PPLA'];
+/** A region is labeled from the zoom at which a square of its area has sides this long. */
 const MIN_REGION_SIZE_PX = { country: 20, state: 48 };
 const REGION_ZOOM_RANGES = { country: [-2, 5], state: [3, 5] } as const;
 
-/** A settlement of any size is labelled when it is this far from every other label, as on a remote island. */
+/** A settlement of any size is labeled when it is this far from every other label, as on a remote island. */
 const ISOLATION = { distancePx: 128, minZoom: 3, maxZoom: 7 };
 
 /** The index is the zoom level. */
@@ -72,39 +74,41 @@ function createProximityIndex(zoom: number, distancePx: number) {
   };
 }
 
-/** At each zoom level, adds the most populous cities that keep their distance from all earlier ones. */
+function computeImportance({ population, featureCode }: (typeof cities)[number]): number {
+  return population * (CAPITAL_FEATURE_CODES.includes(featureCode) ? CAPITAL_WEIGHT : 1);
+}
+
+/**
+ * Labels a city from the first zoom level at which no more important city, labeled or not, is within
+ * `CITY_SPACING_PX`. A suburb therefore never replaces a city whose own label has no room.
+ */
 function selectCities(): Place[] {
-  let candidates = cities
+  const candidates = cities
     .filter(
       ({ featureCode, name }) =>
         !EXCLUDED_FEATURE_CODES.includes(featureCode) && LABEL_PATTERN.test(simplifyName(name)),
     )
-    .sort((a, b) => b.population - a.population);
-  const selectedPlaces: Place[] = [];
+    .sort((a, b) => computeImportance(b) - computeImportance(a));
+  const placesByRank = new Map<number, Place>();
 
   for (const zoom of MIN_US_POPULATIONS.keys()) {
-    const selectedIndex = createProximityIndex(zoom, CITY_SPACING_PX);
-    const rejectedIndex = createProximityIndex(zoom, SUBURB_DISTANCE_PX);
-    const isolationIndex = createProximityIndex(zoom, ISOLATION.distancePx);
-    const addLabel = (coordinates: Coordinates) =>
-      [selectedIndex, isolationIndex].forEach((index) => index.addPoint(coordinates));
+    const cityIndex = createProximityIndex(zoom, CITY_SPACING_PX);
+    const labelIndex = createProximityIndex(zoom, ISOLATION.distancePx);
     const isIsolated = (coordinates: Coordinates) =>
-      zoom >= ISOLATION.minZoom && zoom <= ISOLATION.maxZoom && !isolationIndex.hasNeighbor(coordinates);
-    for (const { coordinates } of selectedPlaces) addLabel(coordinates);
+      zoom >= ISOLATION.minZoom && zoom <= ISOLATION.maxZoom && !labelIndex.hasNeighbor(coordinates);
+    for (const { coordinates } of placesByRank.values()) labelIndex.addPoint(coordinates);
 
-    candidates = candidates.filter(({ name, country, population, loc: { coordinates } }) => {
+    candidates.forEach(({ name, country, population, loc: { coordinates } }, rank) => {
       const minPopulation = (country === 'US' ? MIN_US_POPULATIONS : MIN_POPULATIONS)[zoom] ?? Infinity;
-      if (population < minPopulation && !isIsolated(coordinates)) return true;
-      if (selectedIndex.hasNeighbor(coordinates) || rejectedIndex.hasNeighbor(coordinates)) {
-        rejectedIndex.addPoint(coordinates);
-        return true;
+      if (population < minPopulation && !isIsolated(coordinates)) return;
+      if (!placesByRank.has(rank) && !cityIndex.hasNeighbor(coordinates)) {
+        placesByRank.set(rank, { name: simplifyName(name), kind: 'city', minZoom: zoom, coordinates });
+        labelIndex.addPoint(coordinates);
       }
-      addLabel(coordinates);
-      selectedPlaces.push({ name: simplifyName(name), kind: 'city', minZoom: zoom, coordinates });
-      return false;
+      cityIndex.addPoint(coordinates);
     });
   }
-  return selectedPlaces;
+  return [...placesByRank.values()];
 }
 
 export function selectPlaces(): Place[] {
