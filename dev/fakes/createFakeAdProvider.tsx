@@ -6,7 +6,7 @@ function PlaceholderBanner({ consent }: AdBannerProps) {
     <View testID="ad-banner" style={styles.banner}>
       <Text
         style={styles.label}
-      >{`Sample ad (${consent === 'granted' ? 'personalised' : 'non-personalised'})`}</Text>
+      >{`Sample ad (${consent === 'granted' ? 'personalized' : 'non-personalized'})`}</Text>
     </View>
   );
 }

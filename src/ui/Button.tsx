@@ -36,6 +36,7 @@ export function Button({
   const labelColor = useToneColor(tone);
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy || disabled}
       style={[

@@ -33,6 +33,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sel
             aria-label={option.accessibleLabel}
             style={[
               styles.segment,
+              options.length === 2 && styles.halfWidth,
               isSelected && { borderColor: accentColor, backgroundColor: getTintColor(accentColor) },
             ]}
             onPress={() => onChange(option.value)}
@@ -59,4 +60,6 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: BORDER_RADIUS - BORDER_WIDTH,
   },
+  // Below 50%, so that rounding cannot wrap the second segment.
+  halfWidth: { minWidth: '49.9%' },
 });

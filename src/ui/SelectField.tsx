@@ -34,7 +34,7 @@ export function SelectField<Value>({ label, options, value, onChange }: SelectPr
       </Touchable>
       {isOpen && (
         <Dialog title={label} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
+          <View collapsable={false} role="radiogroup" aria-label={label}>
             {options.map((option) => (
               <Touchable
                 key={option.label}

@@ -16,7 +16,7 @@ export const layout = StyleSheet.create({
   spaceBetween: { justifyContent: 'space-between' },
   stack: { gap: spacing.md },
   tightStack: { gap: spacing.xs },
-  /** The centred column of a screen, with its side margins. */
+  /** The centered column of a screen, with its side margins. */
   contentColumn: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

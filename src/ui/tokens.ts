@@ -60,7 +60,7 @@ export function getMaxFontSizeMultiplier(fontSize: number): number {
   return Math.max(1, MAX_SCALED_FONT_SIZE / fontSize);
 }
 
-/** Returns `color` (`#RRGGBB`) at 12% opacity, as the background of text in that colour. */
+/** Returns `color` (`#RRGGBB`) at 12% opacity, as the background of text in that color. */
 export function getTintColor(color: string): string {
   return `${color}1F`;
 }

@@ -12,7 +12,7 @@ const TONE_COLORS = {
   error: colors.error,
 };
 
-/** The role of a foreground colour. `accent` is the colour of the enclosing `AccentProvider`. */
+/** The role of a foreground color. `accent` is the color of the enclosing `AccentProvider`. */
 export type Tone = keyof typeof TONE_COLORS | 'accent';
 
 const AccentContext = createContext(accentColors.US);

@@ -78,7 +78,7 @@ test('the dial follows the compass to 067° magnetic for 090° true at a declina
   await expect(page.getByRole('radio', { name: /Short path 090° true 067° magnetic/i })).toBeChecked();
   const dial = page.getByRole('img', { name: 'Heading dial' });
   await dial.scrollIntoViewIfNeeded();
-  await expect(page.getByText(/This device has no compass|No compass reading/)).toBeVisible();
+  await expect(page.getByText(/This phone has no compass|No compass reading/)).toBeVisible();
 
   for (const [heading, expectedText] of [
     [90, 'Turn left 23°'],

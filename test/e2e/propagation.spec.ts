@@ -32,7 +32,7 @@ test('acceptance check 11: Propagation feed unreachable', async ({ page }) => {
   isFeedReachable = false;
   await page.clock.setSystemTime(startTime + 2 * 3_600_000);
   await page.reload();
-  await expect(strip.getByText("Couldn't refresh. Updated 11:48 UTC")).toBeVisible();
+  await expect(strip.getByText('Could not refresh. Updated 11:48 UTC')).toBeVisible();
   await expect(strip.getByText('138')).toHaveCSS('color', MUTED_COLOR);
   await expect(strip.getByText('Poor')).toHaveCSS('color', MUTED_COLOR);
   await expectNoAccessibilityViolations(page);
@@ -41,7 +41,7 @@ test('acceptance check 11: Propagation feed unreachable', async ({ page }) => {
 test('the strip opens the explanation of SFI, A and K', async ({ page }) => {
   await page.goto('/');
   await page
-    .getByRole('button', { name: /^Solar flux \(SFI\) 138 A index 7 K index 2 .*80 to 40 metres: day Fair/ })
+    .getByRole('button', { name: /^Solar flux \(SFI\) 138 A index 7 K index 2 .*80 to 40 meters: day Fair/ })
     .click();
   await expect(page.getByRole('heading', { name: 'K index' })).toBeVisible();
   await expectNoAccessibilityViolations(page);
@@ -56,10 +56,10 @@ test.describe('with location granted in Connecticut', () => {
     await lookUpCallsign(page, 'DL1XAB', 'B');
     await card.getByText('SSB · 100 W · Wire antenna').click();
     await expect(page.getByText(/^Smoothed sunspot number 90, from NOAA/)).toBeVisible();
-    await expect(page.getByRole('img', { name: '30 metres: SSB is not allowed' })).toBeVisible();
+    await expect(page.getByRole('img', { name: '30 meters: SSB is not allowed' })).toBeVisible();
     for (const name of ['FT8', '500 watts', 'Beam'])
       await page.getByRole('radio', { name, exact: true }).click();
-    await expect(page.getByRole('img', { name: /^30 metres: .* Open / })).toBeVisible();
+    await expect(page.getByRole('img', { name: /^30 meters: .* Open / })).toBeVisible();
     await expectNoAccessibilityViolations(page);
 
     await navigateBack(page);

@@ -37,12 +37,12 @@ test('acceptance check 12: Remove Ads', async ({ page }) => {
 test('ad consent can be granted and withdrawn', async ({ page }) => {
   const banner = page.getByTestId('ad-banner');
   await page.goto('/');
-  await expect(banner).toHaveText('Sample ad (non-personalised)');
+  await expect(banner).toHaveText('Sample ad (non-personalized)');
   await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Allow' }).click();
-  await expect(banner).toHaveText('Sample ad (personalised)');
+  await expect(banner).toHaveText('Sample ad (personalized)');
   await page.getByRole('radio', { name: 'Decline' }).click();
-  await expect(banner).toHaveText('Sample ad (non-personalised)');
+  await expect(banner).toHaveText('Sample ad (non-personalized)');
 });
 
 test('Settings and its copyright notices have no accessibility violations', async ({ page }) => {

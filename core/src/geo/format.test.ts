@@ -13,11 +13,11 @@ test.each([
 });
 
 test.each([
-  [0.4, 'km', '0 km', '0 kilometres'],
+  [0.4, 'km', '0 km', '0 kilometers'],
   [1.6, 'mi', '1 mi', '1 mile'],
   [111.195, 'mi', '69 mi', '69 miles'],
-  [999.6, 'km', '1,000 km', '1,000 kilometres'],
-  [40030.229, 'km', '40,030 km', '40,030 kilometres'],
+  [999.6, 'km', '1,000 km', '1,000 kilometers'],
+  [40030.229, 'km', '40,030 km', '40,030 kilometers'],
 ])('%d km in %s is formatted as %s', (distanceKm, units, expectedText, expectedDescription) => {
   expect([formatDistance(distanceKm, units), describeDistance(distanceKm, units)]).toEqual([
     expectedText,

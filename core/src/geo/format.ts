@@ -5,7 +5,7 @@ export type DistanceUnits = 'mi' | 'km';
 const MILES_PER_KM = 0.621371;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const COMPASS_POINT_NAMES = 'north northeast east southeast south southwest west northwest'.split(' ');
-const UNIT_NAMES = { mi: 'mile', km: 'kilometre' };
+const UNIT_NAMES = { mi: 'mile', km: 'kilometer' };
 
 export function convertDistance(distanceKm: number, units: DistanceUnits): number {
   return units === 'mi' ? distanceKm * MILES_PER_KM : distanceKm;
@@ -20,7 +20,7 @@ export function formatDistance(distanceKm: number, units: DistanceUnits): string
   return `${formatWholeUnits(distanceKm, units)} ${units}`;
 }
 
-/** Formats as "8,819 kilometres", for screen readers. */
+/** Formats as "8,819 kilometers", for screen readers. */
 export function describeDistance(distanceKm: number, units: DistanceUnits): string {
   const wholeUnits = formatWholeUnits(distanceKm, units);
   return `${wholeUnits} ${UNIT_NAMES[units]}${wholeUnits === '1' ? '' : 's'}`;

@@ -78,7 +78,7 @@ describe('computeStationPath', () => {
     });
   });
 
-  test('keeps the heading to the centre of a grid square that contains the origin', () => {
+  test('keeps the heading to the center of a grid square that contains the origin', () => {
     expect(computeStationPath({ lat: 41.2, lon: -73 }, createGridPosition('FN31'))).toMatchObject({
       bearingDegrees: 0,
       bearingUncertaintyDegrees: 180,

@@ -31,7 +31,7 @@ test('encodeLocator treats longitude 180 as -180', () => {
   expect(encodeLocator({ lat: 0, lon: 180 })).toBe('AJ00aa');
 });
 
-test('a position lies in the cell of its locator, and the centre of that cell has the same locator', () => {
+test('a position lies in the cell of its locator, and the center of that cell has the same locator', () => {
   fc.assert(
     fc.property(positionArbitrary, fc.constantFrom(2, 4, 6, 8), ({ lat, lon }, length) => {
       fc.pre(lon < 180);

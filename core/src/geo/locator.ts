@@ -57,7 +57,7 @@ export function decodeLocatorBounds(locator: string): Bounds | null {
   return { south, west, north: south + height, east: west + 2 * height };
 }
 
-/** Returns the centre of the cell, or `null` when `locator` is invalid. */
+/** Returns the center of the cell, or `null` when `locator` is invalid. */
 export function decodeLocator(locator: string): Position | null {
   const bounds = decodeLocatorBounds(locator);
   return bounds && { lat: (bounds.south + bounds.north) / 2, lon: (bounds.west + bounds.east) / 2 };

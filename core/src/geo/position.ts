@@ -21,7 +21,7 @@ export interface Bounds {
   east: number;
 }
 
-/** Returns whether `position` is the centre of a country or call area, which gets no pin and no grid square. */
+/** Returns whether `position` is the center of a country or call area, which gets no pin and no grid square. */
 export function isRegionCentre({ precision }: StationPosition): boolean {
   return precision === 'area' || precision === 'country';
 }

@@ -24,7 +24,7 @@ function computeBearingUncertainty(distanceKm: number, radiusKm: number): number
 }
 
 /**
- * Returns the path to a station. Both bearings are `null` when the position is the centre of a ZIP code, call
+ * Returns the path to a station. Both bearings are `null` when the position is the center of a ZIP code, call
  * area or country that lies too close to `origin`, or to its antipode, for a heading to be meaningful.
  */
 export function computeStationPath(origin: Position, station: StationPosition): StationPath {

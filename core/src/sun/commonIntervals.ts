@@ -58,7 +58,7 @@ function findInterval(
 }
 
 /**
- * Returns the current or next interval in which both positions are in the grey line, and the one in which the
+ * Returns the current or next interval in which both positions are in the gray line, and the one in which the
  * Sun has set at both. Each is `null` unless it starts within 24 hours and lasts at least a minute.
  */
 export function findCommonIntervals(

@@ -1,10 +1,10 @@
 import { getPosition } from 'suncalc';
 import { computeDestination, computeGreatCirclePath, KM_PER_DEGREE, type Position } from '../geo';
 
-/** The geometric altitude of the Sun's centre at sunrise and sunset: refraction plus the solar radius. */
+/** The geometric altitude of the Sun's center at sunrise and sunset: refraction plus the solar radius. */
 export const SUNRISE_ALTITUDE_DEGREES = -0.833;
 
-/** The grey line is the band in which the Sun is at most this far above or below the horizon. */
+/** The gray line is the band in which the Sun is at most this far above or below the horizon. */
 export const GREY_LINE_ALTITUDE_DEGREES = 6;
 
 export interface Daylight {

@@ -59,7 +59,7 @@ export function AimCard({ stationPosition }: StationProps) {
 
   return (
     <Card title="Aim the antenna">
-      <View role="radiogroup" aria-label="Path" style={styles.options}>
+      <View collapsable={false} role="radiogroup" aria-label="Path" style={styles.options}>
         {(['short', 'long'] as const).map((pathType) => (
           <PathOption
             key={pathType}

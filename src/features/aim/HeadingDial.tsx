@@ -17,7 +17,7 @@ const STATUS_MESSAGES: Record<DialState['status'] | 'weakField', string> = {
   unreliable: 'Compass unreliable. Move away from metal and wave the phone in a figure eight.',
   weakField: 'Compass unreliable this close to the magnetic pole. Use the true heading.',
   timedOut: 'No compass reading. Wave the phone in a figure eight, and check that location services are on.',
-  missing: 'This device has no compass. Use a hand compass.',
+  missing: 'This phone has no compass. Use a hand compass.',
 };
 
 interface HeadingDialProps {

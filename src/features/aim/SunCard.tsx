@@ -17,7 +17,7 @@ import { formatCommonInterval } from './formatSunTimes';
 import { SunColumn } from './SunColumn';
 
 const INTERVAL_ROWS = [
-  { name: 'greyLine', label: 'Both ends in the grey line' },
+  { name: 'greyLine', label: 'Both ends in the gray line' },
   { name: 'darkness', label: 'Both ends in darkness' },
 ] as const;
 
@@ -33,7 +33,7 @@ export function SunCard({ stationPosition }: StationProps) {
 
   return (
     <Card
-      title="Sun and grey line"
+      title="Sun and gray line"
       accessory={
         <AppText variant="monoSmall" tone="muted">
           {formatCalendarDate(toCalendarDate(time))}
@@ -57,7 +57,7 @@ export function SunCard({ stationPosition }: StationProps) {
         ))}
       {isRegionCentre(stationPosition) && (
         <AppText variant="caption" tone="muted">
-          Their times are for the middle of the {getEstimateName(stationPosition)}.
+          Their times are for the center of the {getEstimateName(stationPosition)}.
         </AppText>
       )}
     </Card>

@@ -136,7 +136,7 @@ describe('AimCard', () => {
     expect(screen.getByText(/^Compass unreliable\. Move away/)).toBeVisible();
     expect(screen.getByText('Roughly on target')).toBeVisible();
     act(() => compass.emitState({ status: 'missing' }));
-    expect(screen.getByText(/^This device has no compass/)).toBeVisible();
+    expect(screen.getByText(/^This phone has no compass/)).toBeVisible();
     expect(getNeedle()).toHaveStyle({ transform: [{ rotate: '67.0deg' }] });
   });
 
@@ -178,21 +178,21 @@ describe('SunCard', () => {
       time: '2027-06-21T20:30Z',
     });
     expect(screen.root).toHaveTextContent(/Your endDay09:16 UTC sunrise00:29 UTC sunset/);
-    expect(screen.root).toHaveTextContent(/Their endNight, grey line03:43 UTC sunrise20:2[12] UTC sunset/);
-    expect(screen.root).toHaveTextContent(/in the grey lineNot in the next 24 hours/);
+    expect(screen.root).toHaveTextContent(/Their endNight, gray line03:43 UTC sunrise20:2[12] UTC sunset/);
+    expect(screen.root).toHaveTextContent(/in the gray lineNot in the next 24 hours/);
     expect(screen.root).toHaveTextContent(/in darkness00:29–03:43 UTC, in\s3\sh\s59\smin/);
   });
 
-  test('follows the clock into a common grey line', async () => {
+  test('follows the clock into a common gray line', async () => {
     const { clock } = await renderCards({
       origin: CONNECTICUT,
       stationPosition: createGridPosition('FN42'),
       time: '2027-01-07T11:30Z',
     });
-    expect(screen.root).toHaveTextContent(/in the grey line11:4\d–\d\d:\d\d UTC, in\s1\d\smin/);
+    expect(screen.root).toHaveTextContent(/in the gray line11:4\d–\d\d:\d\d UTC, in\s1\d\smin/);
     clock.setTime(Date.parse('2027-01-07T12:00Z'));
     advanceTimers(5000);
-    expect(screen.root).toHaveTextContent(/in the grey lineNow, until \d\d:\d\d UTC/);
+    expect(screen.root).toHaveTextContent(/in the gray lineNow, until \d\d:\d\d UTC/);
   });
 
   test.each([

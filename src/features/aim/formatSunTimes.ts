@@ -1,6 +1,5 @@
 import { formatUtcTime, MINUTE_MS, type CommonInterval } from '@callsign-lookup/core';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { NO_BREAK_SPACE } from '../../ui/text';
 
 /** Rounds to the nearest minute, as almanacs do. */
 export function formatEventTime(time: number): string {

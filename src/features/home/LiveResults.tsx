@@ -9,6 +9,7 @@ import {
 import { memo, useDeferredValue } from 'react';
 import { Button } from '../../ui/Button';
 import { AccentProvider } from '../../ui/tone';
+import { VFO_LABELS } from '../station/lookupMessages';
 import { PatternMatches } from './PatternMatches';
 import { Suggestions } from './Suggestions';
 
@@ -45,7 +46,7 @@ const ResultsForText = memo(function ResultsForText({
     };
     return (
       <AccentProvider mode="DX">
-        <Button variant="primary" label="Look up in VFO B (DX)" onPress={lookUpInDx} />
+        <Button variant="primary" label={`Look up in ${VFO_LABELS.DX}`} onPress={lookUpInDx} />
       </AccentProvider>
     );
   }

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
+import { joinDetails } from '../../ui/text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useCountryTable } from '../prefix/useCountryTable';
 import { describeTypedCallsign } from './describeTypedCallsign';
 import { useDebouncedValue } from './useDebouncedValue';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** Rendered invisibly without an answer, so that the first keystroke finds the views and the emoji font loaded. */
 const PLACEHOLDER = { flag: '🇺🇳', title: '-', details: ['-'], caption: '-' };
@@ -31,7 +30,7 @@ export function PrefixReadout({ text, fallback }: { text: string; fallback: Reac
         <View style={layout.fill}>
           <AppText variant="heading">{title}</AppText>
           <AppText variant="monoSmall" tone="accent">
-            {details.map((detail) => detail.replace(/ (?=\d)/, NO_BREAK_SPACE)).join(' · ')}
+            {joinDetails(details)}
           </AppText>
           {caption !== undefined && (
             <AppText variant="caption" tone="muted">

@@ -7,7 +7,7 @@ import { mapColors, NIGHT_LAYERS } from './mapLayers';
 
 const ENTRIES = [
   { label: 'Day', shape: null },
-  { label: 'Grey line', shape: 'greyLine' },
+  { label: 'Gray line', shape: 'greyLine' },
   { label: 'Night', shape: 'night' },
 ];
 

@@ -18,19 +18,18 @@ import type { ScreenProps } from '../routes';
 import { AzimuthalMap } from './azimuthal/AzimuthalMap';
 import { buildMapScene } from './buildMapScene';
 import { buildNightShapes } from './buildNightShapes';
-import { describeDaylight, describeStationPosition, PATH_TYPE_LABELS } from './describeMap';
+import { describeDaylight, describeStationPosition } from './describeMap';
 import { mapColors } from './mapLayers';
 import { MapLegend } from './MapLegend';
 import { InteractiveMercatorMap } from './mercator/InteractiveMercatorMap';
 import { PathSummary } from './PathSummary';
+import { PathTypeControl } from './PathTypeControl';
 import { useLayoutSize } from './useLayoutSize';
 
 const PROJECTION_OPTIONS = [
   { value: 'mercator', label: 'Standard', accessibleLabel: 'Standard map' },
-  { value: 'azimuthal', label: 'Azimuthal', accessibleLabel: 'Azimuthal map, centred on you' },
+  { value: 'azimuthal', label: 'Azimuthal', accessibleLabel: 'Azimuthal map, centered on you' },
 ] as const;
-
-const PATH_OPTIONS = (['short', 'long'] as const).map((value) => ({ value, label: PATH_TYPE_LABELS[value] }));
 
 export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
   const { callsign, stationPosition } = params;
@@ -84,7 +83,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
                 value={projection}
                 onChange={setProjection}
               />
-              <SegmentedControl label="Path" options={PATH_OPTIONS} value={pathType} onChange={setPathType} />
+              <PathTypeControl value={pathType} onChange={setPathType} />
             </View>
           </>
         ) : (

@@ -21,9 +21,9 @@ export function PathSummary({ origin, stationPosition, pathType }: PathSummaryPr
     units,
     pathType,
   );
-  const originName = origin.source === 'myGrid' ? 'My grid square' : 'this phone';
+  const originName = origin.source === 'myGrid' ? 'your grid' : 'this phone';
   const estimateName = getEstimateName(stationPosition);
-  const destination = estimateName === undefined ? stationPosition.grid : `the middle of the ${estimateName}`;
+  const destination = estimateName === undefined ? stationPosition.grid : `the center of the ${estimateName}`;
   return (
     <View accessible>
       <View style={[layout.wrappingRow, layout.spaceBetween]}>
@@ -37,7 +37,7 @@ export function PathSummary({ origin, stationPosition, pathType }: PathSummaryPr
         </AppText>
       </View>
       {missingHeadingReason !== null && <AppText variant="small">{missingHeadingReason}</AppText>}
-      <AppText variant="monoSmall" tone="secondary">
+      <AppText variant="small" tone="secondary">
         From {originName} ({origin.grid}) to {destination}
       </AppText>
     </View>

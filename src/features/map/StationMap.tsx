@@ -7,9 +7,8 @@ import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation, type StackParams } from '../routes';
 import { buildMapScene } from './buildMapScene';
-import { describeStationPosition, getEstimateName } from './describeMap';
+import { describeStationPosition } from './describeMap';
 import { mapColors, type Size } from './mapLayers';
-import { MapNote } from './MapNote';
 import { fitCamera, INLINE_MAX_ZOOM } from './mercator/mercatorCamera';
 import { MercatorMap } from './mercator/MercatorMap';
 import { useLayoutSize } from './useLayoutSize';
@@ -29,20 +28,20 @@ function StaticMap({ callsign, stationPosition, size }: StationProps & { size: S
 export function StationMap({ callsign, stationPosition }: StationProps) {
   const navigation = useAppNavigation();
   const [size, handleLayout] = useLayoutSize();
-  const estimateName = getEstimateName(stationPosition);
   return (
     <Touchable
       style={[layout.panel, styles.frame]}
       onPress={() => navigation.navigate('Map', { callsign, stationPosition })}
     >
+      {/* React Native would flatten this view and discard its label. */}
       <View
+        collapsable={false}
         role="img"
         style={StyleSheet.absoluteFill}
         aria-label={`Open full-screen map. ${describeStationPosition(callsign, stationPosition)}`}
       />
       <View aria-hidden testID="map-frame" style={styles.content} onLayout={handleLayout}>
         {size && <StaticMap callsign={callsign} stationPosition={stationPosition} size={size} />}
-        {estimateName !== undefined && <MapNote text={`Located by ${estimateName} only`} />}
         <View style={[layout.panel, styles.expandIcon]}>
           <Icon icon={Maximize2} tone="primary" size={16} />
         </View>

@@ -7,10 +7,14 @@ import {
   type Position,
   type StationPosition,
 } from '@callsign-lookup/core';
+import { findNearbyCity } from './findNearbyCity';
 import { toCoordinates, type PathShapes } from './mapLayers';
 
 const PATH_STEP_KM = 3 * KM_PER_DEGREE;
 const CIRCLE_STEP_DEGREES = 6;
+/** Excludes a four-character grid square, which is too large to be near one city. */
+const MAX_CITY_LABEL_RADIUS_KM = 20;
+const CITY_LABEL_ZOOM = 5;
 
 export interface MapMarker {
   kind: 'origin' | 'station';
@@ -67,6 +71,12 @@ function createMarker(
   return { kind, label, position, labelSide: neighbor && neighbor.lat > position.lat ? 'below' : 'above' };
 }
 
+/** The pin hides the label of the city under it, so the pin's label names that city. */
+function formatGridLabel({ grid, position, radiusKm }: StationPosition): string {
+  const city = radiusKm <= MAX_CITY_LABEL_RADIUS_KM ? findNearbyCity(position, CITY_LABEL_ZOOM) : undefined;
+  return [grid, city].filter(Boolean).join(' near ');
+}
+
 export function buildMapScene(
   callsign: string,
   station: StationPosition,
@@ -90,7 +100,7 @@ export function buildMapScene(
     shapes.path = { type: 'LineString', coordinates: pathPositions.map(toCoordinates) };
 
   const markers = route ? [createMarker('origin', 'You', route.origin, pathPositions[1])] : [];
-  const label = hasGrid && !route ? [callsign, station.grid].join(' ') : callsign;
+  const label = hasGrid && !route ? formatGridLabel(station) : callsign;
   if (!isRegionCentre(station))
     markers.push(createMarker('station', label, station.position, pathPositions[pathPositions.length - 2]));
 

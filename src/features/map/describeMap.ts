@@ -14,7 +14,7 @@ const ESTIMATE_NAMES: Partial<Record<StationPosition['precision'], string>> = {
   country: 'country',
 };
 
-/** Names the region whose centre is the position; `undefined` for an address and for a grid square. */
+/** Names the region whose center is the position; `undefined` for an address and for a grid square. */
 export function getEstimateName({ precision }: StationPosition): string | undefined {
   return ESTIMATE_NAMES[precision];
 }
@@ -28,7 +28,7 @@ export function describeStationPosition(callsign: string, station: StationPositi
   return `${spelledCallsign} in grid square ${spellCallsign(station.grid.toUpperCase())}.`;
 }
 
-/** Returns "Day" or "Night", followed by ", grey line" within that band. */
+/** Returns "Day" or "Night", followed by ", gray line" within that band. */
 export function describeDaylight({ isDay, isInGreyLine }: Daylight): string {
-  return `${isDay ? 'Day' : 'Night'}${isInGreyLine ? ', grey line' : ''}`;
+  return `${isDay ? 'Day' : 'Night'}${isInGreyLine ? ', gray line' : ''}`;
 }

@@ -51,7 +51,7 @@ describe('StationMap', () => {
   test('draws the pin, the grid square and only the nearby land, and opens the full-screen map', async () => {
     const { navigation } = await renderMap(InlineMapScreen);
     expect(listFeatures('markers')).toMatchObject([
-      { properties: { kind: 'station', label: 'JA1XAA PM95tq' } },
+      { properties: { kind: 'station', label: 'PM95tq near Tokyo' } },
     ]);
     expect(listKinds('path')).toEqual(['stationArea', 'gridSquare']);
     const longitudes = listFeatures('base')[0]
@@ -67,19 +67,16 @@ describe('StationMap', () => {
     expect(navigation.getCurrentRoute().name).toBe('Map');
   });
 
-  test.each([
-    ['country', 'Located by country only'],
-    ['area', 'Located by call area only'],
-  ])('has no pin or grid square for precision %s', async (precision, expectedNote) => {
+  test.each(['country', 'area'])('has no pin or grid square for precision %s', async (precision) => {
     await renderMap(InlineMapScreen, { stationPosition: { ...JAPAN_STATION, precision } });
     expect([...listKinds('markers'), ...listKinds('path')]).toEqual(['stationArea']);
-    expect(getByTestId('map-frame')).toHaveTextContent(expectedNote);
+    expect(screen.getByRole('button', { name: /Its exact position is unknown/ })).toBeOnTheScreen();
   });
 
   test('says when the map cannot be drawn', async () => {
     await renderMap(InlineMapScreen);
     act(() => getMapProps().onError());
-    expect(getByTestId('map-failed')).toHaveTextContent('The map could not be drawn on this device.');
+    expect(getByTestId('map-failed')).toHaveTextContent('The map could not be drawn on this phone.');
   });
 });
 
@@ -92,7 +89,7 @@ describe('MapScreen', () => {
     );
     expect(listKinds('markers')).toEqual(['origin', 'station']);
     expect(JSON.stringify(getMapProps().mapStyle)).not.toContain('://');
-    expect(screen.root).toHaveTextContent(/306° NW8,8\d\d kmFrom My grid square \(DM04vb\) to PM95tq/);
+    expect(screen.root).toHaveTextContent(/306° NW8,8\d\d kmFrom your grid \(DM04vb\) to PM95tq/);
     expect(
       screen.getByRole('img', { name: /P M 9 5 T Q\. At the station: Night\. At your end: Night\./ }),
     ).toBeVisible();

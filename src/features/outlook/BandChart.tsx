@@ -17,7 +17,7 @@ import { describeBandOutlook, formatBand, formatHour } from './outlookText';
 /** The plots' coordinate system: each hour is a square of this size, stretched to fill its row. */
 const CELL_SIZE = 12;
 
-/** The height of a bar carries the rating, so the chart reads without colour. */
+/** The height of a bar carries the rating, so the chart reads without color. */
 const BARS: { rating: SignalRating; label: string; height: number; color: string }[] = [
   { rating: 'good', label: 'Good', height: 10, color: colors.positive },
   { rating: 'fair', label: 'Fair', height: 6, color: colors.warning },

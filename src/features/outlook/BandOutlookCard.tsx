@@ -1,40 +1,22 @@
-import {
-  computeBandOutlooks,
-  isRegionCentre,
-  recommendBands,
-  type BandRecommendation,
-  type StationPosition,
-} from '@callsign-lookup/core';
+import { isRegionCentre } from '@callsign-lookup/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
+import { getEstimateName } from '../map/describeMap';
+import type { StationProps } from '../map/StationMap';
 import { useAppNavigation } from '../routes';
+import { Ft8Hint, LongPathHint } from './OpeningHints';
 import { OutlookHeadline } from './OutlookHeadline';
-import { expandForSpeech, formatBandList } from './outlookText';
 import { OutlookUnavailable } from './OutlookUnavailable';
 import { StormWarning } from './OutlookWarning';
 import { useBandOutlook, useOutlookInputs, type OutlookInputs } from './useBandOutlook';
 
-function OpenBandsHint({ label, recommendation }: { label: string; recommendation: BandRecommendation }) {
-  if (recommendation.status !== 'openNow') return null;
-  const hint = `${label}: ${formatBandList(recommendation.bands)}`;
-  return (
-    <AppText variant="small" aria-label={expandForSpeech(hint)}>
-      {hint}
-    </AppText>
-  );
-}
-
-function LongPathHint({ inputs }: { inputs: OutlookInputs }) {
-  const { recommendation } = useBandOutlook(inputs, 'long');
-  return <OpenBandsHint label="Open now by long path" recommendation={recommendation} />;
-}
-
 function OutlookSummary({ inputs, onPress }: { inputs: OutlookInputs; onPress: () => void }) {
-  const { recommendation, setup, predictions, currentHourUtc } = useBandOutlook(inputs, 'short');
+  const outlook = useBandOutlook(inputs, 'short');
+  const { recommendation, setup } = outlook;
   return (
     <>
       <Touchable
@@ -45,36 +27,22 @@ function OutlookSummary({ inputs, onPress }: { inputs: OutlookInputs; onPress: (
         <OutlookHeadline recommendation={recommendation} setup={setup} />
         <Icon icon={ChevronRight} tone="muted" />
       </Touchable>
-      {recommendation.status !== 'openNow' && (
-        <>
-          <OpenBandsHint
-            label="Open now for FT8"
-            recommendation={recommendBands(
-              computeBandOutlooks(predictions, { ...setup, mode: 'FT8' }),
-              currentHourUtc,
-            )}
-          />
-          {inputs.coverage === 'bothPaths' && <LongPathHint inputs={inputs} />}
-        </>
+      <Ft8Hint outlook={outlook} />
+      {recommendation.status !== 'openNow' && inputs.coverage === 'bothPaths' && (
+        <LongPathHint inputs={inputs} />
       )}
       <StormWarning time={inputs.time} />
       <AppText variant="caption" tone="muted">
         Monthly estimate for the short path
         {isRegionCentre(inputs.stationPosition) &&
-          ` to the centre of the ${inputs.stationPosition.precision}`}
+          ` to the center of the ${getEstimateName(inputs.stationPosition)!}`}
         {inputs.solarInput.source === 'solarFlux' && ', based on the last solar flux'}
       </AppText>
     </>
   );
 }
 
-export function BandOutlookCard({
-  callsign,
-  stationPosition,
-}: {
-  callsign: string;
-  stationPosition: StationPosition;
-}) {
+export function BandOutlookCard({ callsign, stationPosition }: StationProps) {
   const navigation = useAppNavigation();
   const inputs = useOutlookInputs(stationPosition);
   return (

@@ -7,12 +7,12 @@ import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
 import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { LocationPrompt } from '../location/LocationPrompt';
-import { PATH_TYPE_LABELS } from '../map/describeMap';
+import { PathTypeControl } from '../map/PathTypeControl';
 import type { ScreenProps } from '../routes';
 import { BandChart } from './BandChart';
+import { Ft8Hint } from './OpeningHints';
 import { AssumptionsCard, OpeningHoursCard } from './OutlookDetails';
 import { OutlookHeadline } from './OutlookHeadline';
 import { expandForSpeech, formatRecommendation } from './outlookText';
@@ -21,17 +21,17 @@ import { OutlookWarning, StormWarning } from './OutlookWarning';
 import { SetupControls } from './SetupControls';
 import { useBandOutlook, useOutlookInputs, type OutlookInputs } from './useBandOutlook';
 
-const PATH_OPTIONS = (['short', 'long'] as const).map((value) => ({ value, label: PATH_TYPE_LABELS[value] }));
-
 function OutlookContent({ inputs }: { inputs: OutlookInputs }) {
   const [pathType, setPathType] = useState<PathType>('short');
-  const { setup, currentHourUtc, predictions, outlooks, recommendation } = useBandOutlook(inputs, pathType);
+  const outlook = useBandOutlook(inputs, pathType);
+  const { setup, currentHourUtc, predictions, outlooks, recommendation } = outlook;
   useAnnouncement(expandForSpeech(formatRecommendation(recommendation)));
   return (
     <>
-      <SegmentedControl label="Path" options={PATH_OPTIONS} value={pathType} onChange={setPathType} />
+      <PathTypeControl value={pathType} onChange={setPathType} />
       <Card>
         <OutlookHeadline recommendation={recommendation} setup={setup} />
+        <Ft8Hint outlook={outlook} />
         <StormWarning time={inputs.time} />
         {pathType === 'long' && inputs.coverage === 'shortPathOnly' && (
           <OutlookWarning message="This long path is longer than the model covers. Treat it as a rough guess." />

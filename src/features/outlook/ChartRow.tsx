@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
+import { NO_BREAK_SPACE } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 
 /** Labels are padded to this length in a monospaced face, which aligns the plots at any text size. */
@@ -31,7 +32,7 @@ export function ChartRow({ label = '', description, children }: ChartRowProps) {
   return (
     <View {...accessibilityProps} style={styles.row}>
       <AppText variant="monoSmall" tone="secondary" style={styles.label}>
-        {label.padStart(LABEL_LENGTH, '\u00A0')}
+        {label.padStart(LABEL_LENGTH, NO_BREAK_SPACE)}
       </AppText>
       <View style={[layout.fill, styles.plot]}>{children}</View>
     </View>

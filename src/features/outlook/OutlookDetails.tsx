@@ -2,6 +2,7 @@ import { isRegionCentre, type BandOutlook } from '@callsign-lookup/core';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
+import { getEstimateName } from '../map/describeMap';
 import { expandForSpeech, formatBand, formatOpenings, formatSolarInput } from './outlookText';
 import type { OutlookInputs } from './useBandOutlook';
 
@@ -33,11 +34,11 @@ export function AssumptionsCard({ inputs: { solarInput, stationPosition } }: { i
     formatSolarInput(solarInput),
     ...(isRegionCentre(stationPosition)
       ? [
-          `The station's position is not known, so the path ends at the centre of its ${stationPosition.precision}.`,
+          `The station's position is not known, so the path ends at the center of its ${getEstimateName(stationPosition)!}.`,
         ]
       : []),
     'US limits are applied. 30 m: 200 W and no SSB. 60 m: 100 W ERP on the channels, and 9.15 W ERP for FT8.',
-    'Calculated on this device by a model fitted to VOACAP, so your position is not sent anywhere. Long-path estimates are the least reliable.',
+    'Calculated on this phone by a model fitted to VOACAP, so your position is not sent anywhere. Long-path estimates are the least reliable.',
   ];
   return (
     <Card title="About this estimate">

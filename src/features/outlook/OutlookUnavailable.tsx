@@ -9,7 +9,7 @@ import type { OutlookUnavailableReason } from './useBandOutlook';
 const EXPLANATIONS: Record<OutlookUnavailableReason, { title: string; message: string }> = {
   noOrigin: {
     title: 'Needs your position',
-    message: 'Allow location or enter your grid square to see which band reaches this station, and when.',
+    message: 'Allow location or type your grid square to see which band reaches this station, and when.',
   },
   insideRegion: {
     title: 'Position too rough for an estimate',
@@ -25,7 +25,7 @@ const EXPLANATIONS: Record<OutlookUnavailableReason, { title: string; message: s
   },
 };
 
-const DOWNLOAD_FAILURE_MESSAGE = "Couldn't get solar data. Check your connection and try again.";
+const DOWNLOAD_FAILURE_MESSAGE = 'Could not get solar data. Check your connection and try again.';
 
 function SolarDataRequest() {
   const { refresh, hasFinished } = usePropagationRefresh();

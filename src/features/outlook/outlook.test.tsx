@@ -68,6 +68,11 @@ describe('BandOutlookCard', () => {
       'No opening expected with this setup',
     ],
     ['an opening for FT8 only', { settings: { outlookPowerWatts: 5 } }, /^Open now for FT8: \d\d m/],
+    [
+      'a later opening for FT8 only',
+      { time: '2027-01-07T10:00Z', settings: { outlookPowerWatts: 5, outlookAntenna: 'compromise' } },
+      /^Next opening for FT8: \d\d m at 1\d:00 UTC$/,
+    ],
     ['a storm', { snapshot: { kIndex: 5 } }, /^Geomagnetic storm: K was 5 at 15:20 UTC/],
     ['the flux fallback', { sunspotNumber: null, snapshot: {} }, /based on the last solar flux$/],
     ['a nearby station', { settings: { myGrid: 'JN58td' } }, 'Too close for a sky-wave estimate'],
@@ -78,9 +83,9 @@ describe('BandOutlookCard', () => {
   });
 
   test.each([
-    ['FN31pr', /to the centre of the country$/],
+    ['FN31pr', /to the center of the country$/],
     ['JO62', 'Position too rough for an estimate'],
-  ])("from %s, qualifies an estimate to a country's centre", async (myGrid, expectedText) => {
+  ])("from %s, qualifies an estimate to a country's center", async (myGrid, expectedText) => {
     await renderCard({ settings: { myGrid } }, GERMANY);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -94,7 +99,7 @@ describe('BandOutlookCard', () => {
     await renderCard({ sunspotNumber: null, snapshot: { solarFlux: null } });
     expect(screen.getByText('No solar data for an estimate')).toBeOnTheScreen();
     fireEvent.press(screen.getByRole('button', { name: 'Get solar data' }));
-    expect(await screen.findByText(/^Couldn't get solar data/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Could not get solar data/)).toBeOnTheScreen();
     mockServices(() => [{ 'time-tag': '2027-01', predicted_ssn: 90 }]);
     fireEvent.press(screen.getByRole('button', { name: 'Get solar data' }));
     expect(await screen.findByText(/^Best now/)).toBeOnTheScreen();
@@ -104,10 +109,10 @@ describe('BandOutlookCard', () => {
 describe('BandOutlookScreen', () => {
   test('gives each band and the MUF a text equivalent', async () => {
     await renderChart();
-    expect(screen.getAllByRole('img', { name: /^\d\d metres: / })).toHaveLength(9);
+    expect(screen.getAllByRole('img', { name: /^\d\d meters: / })).toHaveLength(9);
     for (const name of [
-      /^15 metres: (weak|fair|good) now\. Open \d\d:00 to /,
-      '30 metres: SSB is not allowed',
+      /^15 meters: (weak|fair|good) now\. Open \d\d:00 to /,
+      '30 meters: SSB is not allowed',
       /^Maximum usable frequency: lowest/,
     ])
       expect(screen.getByRole('img', { name })).toBeOnTheScreen();
@@ -119,8 +124,8 @@ describe('BandOutlookScreen', () => {
     const { platform } = await renderChart();
     ['CW', '500 watts', 'Beam'].forEach(selectOption);
     expect(screen.getByText('CW · 500 W · Beam antenna')).toBeOnTheScreen();
-    expect(screen.getByRole('img', { name: /^30 metres: .* Open / })).toBeOnTheScreen();
-    expect(screen.getByRole('img', { name: /^15 metres: good now/ })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /^30 meters: .* Open / })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /^15 meters: good now/ })).toBeOnTheScreen();
     const { settings } = createDeviceStore(platform);
     expect(['outlookMode', 'outlookPowerWatts', 'outlookAntenna'].map(settings.get)).toEqual([
       'CW',
@@ -151,11 +156,11 @@ describe('BandOutlookScreen', () => {
 test.each([
   [
     { 0: 2, 6: 7, 22: 1, 23: 13 },
-    '40 metres: fair now. Open 06:00 to 07:00, 22:00 to 01:00, best at 23:00 UTC',
+    '40 meters: fair now. Open 06:00 to 07:00, 22:00 to 01:00, best at 23:00 UTC',
   ],
-  [{ 23: 0 }, '40 metres: closed now. Open 23:00 to 24:00, best at 23:00 UTC'],
-  [Array(24).fill(12), '40 metres: good now. Open all day, best at 00:00 UTC'],
-  [{}, '40 metres: closed all day'],
+  [{ 23: 0 }, '40 meters: closed now. Open 23:00 to 24:00, best at 23:00 UTC'],
+  [Array(24).fill(12), '40 meters: good now. Open all day, best at 00:00 UTC'],
+  [{}, '40 meters: closed all day'],
 ])('describeBandOutlook, case %#', (marginsByHour, expected) => {
   const marginsDb = Object.assign(Array(24).fill(-1), marginsByHour);
   expect(describeBandOutlook({ band: '40m', marginsDb }, 6)).toBe(expected);

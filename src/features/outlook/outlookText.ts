@@ -27,12 +27,16 @@ export function formatBandList(bands: HfBand[]): string {
   return bands.map(formatBand).join(', ');
 }
 
+export function formatOpeningStart({ band, hourUtc }: { band: HfBand; hourUtc: number }): string {
+  return `${formatBand(band)} at ${formatHour(hourUtc)}`;
+}
+
 export function formatRecommendation(recommendation: BandRecommendation): string {
   switch (recommendation.status) {
     case 'openNow':
       return `Best now: ${formatBandList(recommendation.bands)}`;
     case 'opensLater':
-      return `Next opening: ${formatBand(recommendation.band)} at ${formatHour(recommendation.hourUtc)}`;
+      return `Next opening: ${formatOpeningStart(recommendation)}`;
     case 'closed':
       return 'No opening expected with this setup';
   }
@@ -65,7 +69,7 @@ export function formatSolarInput({ smoothedSunspotNumber, source, isClamped }: S
 /** Spells out the units and symbols that screen readers mispronounce. */
 export function expandForSpeech(text: string): string {
   return text
-    .replace(/(\d) m\b/g, '$1 metres')
+    .replace(/(\d) m\b/g, '$1 meters')
     .replace(/(\d) W\b/g, '$1 watts')
     .replaceAll('–', ' to ')
     .replaceAll(' · ', ', ');

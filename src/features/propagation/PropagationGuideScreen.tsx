@@ -6,6 +6,7 @@ import { Card } from '../../ui/Card';
 import { EMPTY_VALUE } from '../../ui/DetailRow';
 import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { NO_BREAK_SPACE } from '../../ui/text';
 import { BORDER_RADIUS, BORDER_WIDTH, colors, spacing } from '../../ui/tokens';
 import { formatSnapshotTime } from './snapshotText';
 import { SNAPSHOT_DOCUMENT } from './solarDocuments';
@@ -29,7 +30,7 @@ function IndexCard({ solarIndex, value }: { solarIndex: SolarIndex; value: numbe
           const isCurrent = level === currentLevel;
           return (
             <View
-              key={level.range.padEnd(RANGE_LENGTH, '\u00A0')}
+              key={level.range}
               accessible
               style={[layout.wrappingRow, styles.level, isCurrent && styles.currentLevel]}
             >
@@ -38,7 +39,7 @@ function IndexCard({ solarIndex, value }: { solarIndex: SolarIndex; value: numbe
                 tone={isCurrent ? level.tone : 'muted'}
                 aria-label={isCurrent ? `${level.range}, includes the latest reading` : undefined}
               >
-                {level.range.padEnd(RANGE_LENGTH, '\u00A0')}
+                {level.range.padEnd(RANGE_LENGTH, NO_BREAK_SPACE)}
               </AppText>
               <AppText variant="small" tone={isCurrent ? 'primary' : 'secondary'} style={styles.meaning}>
                 {level.meaning}

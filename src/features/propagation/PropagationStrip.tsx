@@ -20,7 +20,7 @@ import { useSolarDocument } from './useSolarDocument';
 
 function formatStatus(snapshot: PropagationSnapshot | undefined, hasFailed: boolean, now: number): string {
   if (!snapshot) return hasFailed ? 'Band data unavailable' : 'Loading band data…';
-  return `${hasFailed ? "Couldn't refresh. " : ''}Updated ${formatSnapshotTime(snapshot, now)}`;
+  return `${hasFailed ? 'Could not refresh. ' : ''}Updated ${formatSnapshotTime(snapshot, now)}`;
 }
 
 /** The equivalent of Home's pull gesture. Screen readers announce `status` after a press. */

@@ -54,7 +54,7 @@ describe('PropagationStrip', () => {
     expect(screen.getByText('138')).toHaveStyle({ color: colors.text });
     expect(screen.getAllByText(/^(Good|Fair|Poor)$/)).toHaveLength(8);
     expect(
-      screen.getByRole('button', { name: /^80 to 40 metres: day Fair, night Good\. 30 to 20/ }),
+      screen.getByRole('button', { name: /^80 to 40 meters: day Fair, night Good\. 30 to 20/ }),
     ).toBeOnTheScreen();
   });
 
@@ -88,12 +88,12 @@ describe('PropagationStrip', () => {
     ['an HTTP error', new Response(REPORT, { status: 503 })],
     ['an HTML body', '<html><body>Maintenance</body></html>'],
     ['a truncated body', REPORT.slice(0, -30)],
-  ])('keeps the last snapshot, greyed and dated, after %s', async (_name, response) => {
+  ])('keeps the last snapshot, grayed and dated, after %s', async (_name, response) => {
     mockSolarServices(response);
     const { platform } = await renderScreen(RefreshedStrip, {
       platform: createPlatformWithSnapshot(13 * 60),
     });
-    expect(await screen.findByText("Couldn't refresh. Updated Jan 6, 2027 23:00 UTC")).toBeOnTheScreen();
+    expect(await screen.findByText('Could not refresh. Updated Jan 6, 2027 23:00 UTC')).toBeOnTheScreen();
     for (const text of ['101', 'Good', 'Poor'])
       expect(screen.getByText(text)).toHaveStyle({ color: colors.textMuted });
     expect(createDeviceStore(platform).documents.get(SNAPSHOT_DOCUMENT).solarFlux).toBe(101);
@@ -136,7 +136,7 @@ describe('PropagationStrip', () => {
     const platform = createPlatformWithSnapshot(120);
     platform.network.setIsOnline(false);
     await renderScreen(RefreshedStrip, { platform });
-    expect(await screen.findByText("Couldn't refresh. Updated 10:00 UTC")).toBeOnTheScreen();
+    expect(await screen.findByText('Could not refresh. Updated 10:00 UTC')).toBeOnTheScreen();
     expect(getReport).not.toHaveBeenCalled();
     await act(async () => platform.network.setIsOnline(true));
     expect(await screen.findByText('Updated 11:48 UTC')).toBeOnTheScreen();

@@ -40,6 +40,6 @@ export function describeValue(value: number | string | null): string {
 
 /** Returns one row of the band grid as a sentence, for screen readers. */
 export function describeConditions({ range, day, night }: RangeConditions): string {
-  const spokenRange = range.replace(/^(\d+)m-(\d+)m$/, '$1 to $2 metres');
+  const spokenRange = range.replace(/^(\d+)m-(\d+)m$/, '$1 to $2 meters');
   return `${spokenRange}: day ${describeValue(day)}, night ${describeValue(night)}.`;
 }

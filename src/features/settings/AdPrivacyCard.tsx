@@ -14,7 +14,7 @@ const CONSENT_OPTIONS = [
 ] as const;
 
 const CONSENT_DESCRIPTIONS = {
-  denied: 'Ads are not personalised unless you allow it.',
+  denied: 'Ads are not personalized unless you allow it.',
   granted: 'Ads may be based on your interests. Choose Decline to withdraw your consent at once.',
 };
 
@@ -28,9 +28,9 @@ export function AdPrivacyCard() {
     <Card title="Ad privacy">
       {(!isAdFree || consent === 'granted') && (
         <>
-          <AppText>Personalised ads</AppText>
+          <AppText>Personalized ads</AppText>
           <SegmentedControl<typeof consent>
-            label="Personalised ads"
+            label="Personalized ads"
             options={CONSENT_OPTIONS}
             value={consent}
             onChange={(adConsent) => settings.update({ adConsent })}

@@ -10,7 +10,7 @@ const SOURCES_BY_SUBJECT = {
   'Prefixes and zones': 'Big CTY by Jim Reisert, AD1C, packaged by Ham2K',
   'LoTW activity': 'ARRL Logbook of The World',
   Maps: 'Natural Earth, the US Census Bureau and GeoNames',
-  'ZIP code centres': 'US Census Bureau and GeoNames',
+  'ZIP code centers': 'US Census Bureau and GeoNames',
   'Magnetic declination': 'World Magnetic Model 2025 (NOAA NCEI and the British Geological Survey)',
 };
 

@@ -20,7 +20,7 @@ export function PurchaseNotice({ entitlement, outcome }: PurchaseNoticeProps) {
     return (
       <Notice
         tone="warning"
-        title="Ads removed, but not saved on this device"
+        title="Ads removed, but not saved on this phone"
         message="Your purchase is safe with the store. If ads come back, tap Restore Purchases."
       />
     );

@@ -7,8 +7,8 @@ import { AdSlot } from '../ads/AdSlot';
 import { AdsProvider } from '../ads/AdsProvider';
 import { SettingsScreen } from './SettingsScreen';
 
-const NON_PERSONALISED_AD = 'Sample ad (non-personalised)';
-const PERSONALISED_AD = 'Sample ad (personalised)';
+const NON_PERSONALIZED_AD = 'Sample ad (non-personalized)';
+const PERSONALIZED_AD = 'Sample ad (personalized)';
 
 function SettingsWithAdSlot() {
   return (
@@ -52,19 +52,19 @@ async function pressControl(role, name) {
 describe('units', () => {
   test.each([
     ['US', 'Miles'],
-    ['DE', 'Kilometres'],
+    ['DE', 'Kilometers'],
   ])('default in region %s to %s', async (countryCode, expectedName) => {
     await renderSettings(createPlatform({}, { region: { getCountryCode: () => countryCode } }));
-    await screen.findByText(NON_PERSONALISED_AD);
+    await screen.findByText(NON_PERSONALIZED_AD);
     expect(screen.getByRole('radio', { name: expectedName })).toBeChecked();
   });
 
   test('persist across a restart', async () => {
     const platform = await renderSettings();
-    await pressControl('radio', 'Kilometres');
+    await pressControl('radio', 'Kilometers');
     await restartApp(platform);
-    await screen.findByText(NON_PERSONALISED_AD);
-    expect(screen.getByRole('radio', { name: 'Kilometres' })).toBeChecked();
+    await screen.findByText(NON_PERSONALIZED_AD);
+    expect(screen.getByRole('radio', { name: 'Kilometers' })).toBeChecked();
   });
 });
 
@@ -113,23 +113,23 @@ describe('the ad network', () => {
 
     for (const isOnline of [false, true, false, true])
       await act(async () => platform.network.setIsOnline(isOnline));
-    await screen.findByText(NON_PERSONALISED_AD);
+    await screen.findByText(NON_PERSONALIZED_AD);
     expect(platform.adProvider.initialize).toHaveBeenCalledTimes(2);
   });
 });
 
 describe('ad privacy', () => {
-  test('ads are personalised only between consent and its withdrawal, across restarts', async () => {
+  test('ads are personalized only between consent and its withdrawal, across restarts', async () => {
     const platform = await renderSettings();
-    await screen.findByText(NON_PERSONALISED_AD);
+    await screen.findByText(NON_PERSONALIZED_AD);
     expect(screen.queryByText('Ad partner choices')).toBeNull();
 
     await pressControl('radio', 'Allow');
     await restartApp(platform);
-    await screen.findByText(PERSONALISED_AD);
+    await screen.findByText(PERSONALIZED_AD);
 
     await pressControl('radio', 'Decline');
-    expect(screen.getByText(NON_PERSONALISED_AD)).toBeOnTheScreen();
+    expect(screen.getByText(NON_PERSONALIZED_AD)).toBeOnTheScreen();
     expect(platform.adRequests).toEqual(['unknown', 'granted', 'granted', 'denied']);
   });
 
@@ -145,13 +145,13 @@ describe('ad privacy', () => {
 
     const platform = createPlatform({ hasConsentForm: true, formConsent: 'denied' }, { storage });
     await restartApp(platform);
-    await screen.findByText(NON_PERSONALISED_AD);
+    await screen.findByText(NON_PERSONALIZED_AD);
     expect(platform.adRequests).toEqual(['denied']);
   });
 
   test('the consent form can be reopened, and its failure is shown', async () => {
     const platform = await renderSettings(createPlatform({ hasConsentForm: true, formConsent: 'granted' }));
-    await screen.findByText(PERSONALISED_AD);
+    await screen.findByText(PERSONALIZED_AD);
     platform.adProvider.requestConsentChange
       .mockRejectedValueOnce(new Error('network error'))
       .mockResolvedValueOnce({ canRequestAds: true, hasConsentForm: true, formConsent: 'denied' });
@@ -162,7 +162,7 @@ describe('ad privacy', () => {
 
     await pressControl('button', /Ad partner choices/);
     await waitFor(() => expect(screen.queryByText('Consent form unavailable')).not.toBeOnTheScreen());
-    await screen.findByText(NON_PERSONALISED_AD);
+    await screen.findByText(NON_PERSONALIZED_AD);
     expect(screen.getByRole('radio', { name: 'Decline' })).toBeChecked();
   });
 });
@@ -172,7 +172,7 @@ describe('Remove Ads', () => {
     const platform = createPlatform();
     jest.spyOn(platform.purchases, 'fetchPrice').mockResolvedValue('3,49 €');
     await renderSettings(platform);
-    await screen.findByText(NON_PERSONALISED_AD);
+    await screen.findByText(NON_PERSONALIZED_AD);
 
     await pressControl('button', 'Remove Ads for 3,49 €');
     await screen.findByText('Ads removed');
@@ -193,7 +193,7 @@ describe('Remove Ads', () => {
     resolveRequest({ status: 'cancelled' });
     await screen.findByRole('button', { name: /Remove Ads/, disabled: false });
     expect(screen.queryByText(/unavailable/)).toBeNull();
-    expect(screen.getByText(NON_PERSONALISED_AD)).toBeOnTheScreen();
+    expect(screen.getByText(NON_PERSONALIZED_AD)).toBeOnTheScreen();
   });
 
   test('keeps the banner until a pending payment completes', async () => {
@@ -201,7 +201,7 @@ describe('Remove Ads', () => {
     platform.purchases.setBehavior('defer');
     await pressControl('button', /Remove Ads/);
     await screen.findByText('Purchase pending');
-    await screen.findByText(NON_PERSONALISED_AD);
+    await screen.findByText(NON_PERSONALIZED_AD);
 
     await act(async () => platform.purchases.completePayment());
     expect(screen.queryByTestId('ad-slot')).toBeNull();
@@ -233,7 +233,7 @@ describe('Remove Ads', () => {
     await renderSettings(platform);
     await pressControl('button', buttonName);
     await screen.findByText('Store unavailable, try later');
-    expect(screen.getByText(NON_PERSONALISED_AD)).toBeOnTheScreen();
+    expect(screen.getByText(NON_PERSONALIZED_AD)).toBeOnTheScreen();
   });
 
   test('says when there is nothing to restore', async () => {
@@ -246,14 +246,14 @@ describe('Remove Ads', () => {
     const platform = await renderSettings();
     jest.spyOn(platform.secureStorage, 'setItem').mockRejectedValue(new Error('keychain write failed'));
     await pressControl('button', /Remove Ads/);
-    await screen.findByText('Ads removed, but not saved on this device');
+    await screen.findByText('Ads removed, but not saved on this phone');
     expect(screen.queryByTestId('ad-slot')).toBeNull();
   });
 });
 
 test('credits name the sources without links, and open the copyright notices', async () => {
   await renderSettings();
-  await screen.findByText(NON_PERSONALISED_AD);
+  await screen.findByText(NON_PERSONALIZED_AD);
   for (const source of [/FCC/, 'Data provided by HamQTH.com', /HamQSL/, /AD1C/, /Natural Earth/])
     expect(screen.getByText(source)).toBeOnTheScreen();
   expect(screen.queryByRole('link')).toBeNull();

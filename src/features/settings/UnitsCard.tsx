@@ -4,7 +4,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 
 const UNIT_OPTIONS = [
   { value: 'mi', label: 'Miles' },
-  { value: 'km', label: 'Kilometres' },
+  { value: 'km', label: 'Kilometers' },
 ] as const;
 
 export function UnitsCard() {

@@ -20,7 +20,7 @@ import { layOutLabels, projectMarkers } from './layOutLabels';
 import { MapLabels } from './MapLabels';
 import { ShapePaths } from './ShapePaths';
 
-/** An azimuthal equidistant map centred on `origin`: every beam heading is a straight line from the centre. */
+/** An azimuthal equidistant map centered on `origin`: every beam heading is a straight line from the center. */
 export function AzimuthalMap({
   origin,
   scene,

@@ -23,7 +23,7 @@ const FIT_MARGIN = 1.3;
 /** Converts a true scale to the Mercator zoom that has it at latitude 55°, where Mercator enlarges 1.75 times. */
 const MERCATOR_ENLARGEMENT = 1.75;
 
-/** A disc centred on the origin, in pixel coordinates with (0, 0) at its centre. */
+/** A disc centered on the origin, in pixel coordinates with (0, 0) at its center. */
 export interface AzimuthalView {
   projection: GeoProjection;
   radiusPx: number;
@@ -78,7 +78,7 @@ export function projectShapes(
   );
 }
 
-/** Returns two to five distances within `rangeKm`, in kilometres, that are round numbers in `units`. */
+/** Returns two to five distances within `rangeKm`, in kilometers, that are round numbers in `units`. */
 export function listRingDistances(rangeKm: number, units: DistanceUnits): number[] {
   const range = convertDistance(rangeKm, units);
   const magnitude = 10 ** Math.floor(Math.log10(range / 2.2));

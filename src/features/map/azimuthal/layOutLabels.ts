@@ -17,7 +17,7 @@ const RING_FONT_SIZE = 9;
 
 type Point = [x: number, y: number];
 
-/** `x` and `y` are the centre of the text. */
+/** `x` and `y` are the center of the text. */
 interface TextBox {
   text: string;
   x: number;

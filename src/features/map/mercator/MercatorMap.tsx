@@ -27,7 +27,7 @@ export function MercatorMap({ camera, onCameraChange, ...styleOptions }: Mercato
         onReady={handleReady}
         onError={handleError}
       />
-      {status === 'failed' && <MapNote edge="top" text="The map could not be drawn on this device." />}
+      {status === 'failed' && <MapNote edge="top" text="The map could not be drawn on this phone." />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import type { MapScene } from '../buildMapScene';
 import { CHARACTER_WIDTH_EM, MARKER_STYLE, type Size } from '../mapLayers';
 import { WORLD_SIZE_PX } from '../tiles/tileGrid';
 
-/** The bundled coastlines are accurate to about a kilometre, which is 30 px at this zoom. */
+/** The bundled coastlines are accurate to about a kilometer, which is 30 px at this zoom. */
 export const MAX_ZOOM = 11;
 /** Shows about 700 km across, from the middle level of detail. */
 export const INLINE_MAX_ZOOM = 5;
