@@ -9,6 +9,7 @@ export * from './dates/utcTime';
 export * from './geo';
 export * from './prefix';
 export * from './propagation';
+export * from './records/formatCurrentLocation';
 export * from './records/operatorClass';
 export * from './records/stationRecord';
 export * from './sun';

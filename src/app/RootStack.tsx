@@ -45,7 +45,7 @@ export function RootStack() {
       <Stack.Screen
         name="PropagationGuide"
         component={PropagationGuideScreen}
-        options={{ title: 'Band conditions' }}
+        options={{ title: 'Propagation' }}
       />
       <Stack.Screen
         name="CallsignResearch"

@@ -14,6 +14,7 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Icon } from '../ui/Icon';
 import { accentColors, colors, fontFamilies } from '../ui/tokens';
+import { useBackgroundPreload } from './useBackgroundPreload';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -46,8 +47,9 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
 }
 
 export function TabNavigator() {
+  const isPreloaded = useBackgroundPreload();
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Tabs.Navigator screenOptions={{ ...SCREEN_OPTIONS, lazy: !isPreloaded }}>
       <Tabs.Screen name="Home" component={HomeScreen} options={createTabOptions(RadioTower)} />
       <Tabs.Screen name="Search" component={SearchScreen} options={createTabOptions(Search)} />
       <Tabs.Screen name="Favorites" component={FavoritesScreen} options={createTabOptions(Star)} />

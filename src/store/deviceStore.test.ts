@@ -99,6 +99,22 @@ describe('lookup cache', () => {
     expect(openStore().lookups.getCachedRecord('US', 'K9ZZQ')).toBeUndefined();
   });
 
+  test('pruning makes room in a nearly full cache, and preloading leaves no favorite to read', () => {
+    const { openStore, clock, values, storage } = createDevice();
+    const store = openStore();
+    for (let index = 0; index < MAX_CACHED_RECORD_COUNT; index++) {
+      clock.time += 1;
+      store.lookups.saveRecord('US', `K${index}A`, record);
+      if (index < 60) store.favorites.toggle('US', `K${index}A`, record);
+    }
+    const { lookups, favorites } = openStore();
+    expect([...lookups.pruneRecords(), ...favorites.preload()]).toHaveLength(23);
+    expect([values.has('lookups/US:K99A'), values.has('lookups/US:K100A')]).toEqual([false, true]);
+    const getString = jest.spyOn(storage, 'getString');
+    expect(favorites.list()).toHaveLength(60);
+    expect(getString).not.toHaveBeenCalled();
+  });
+
   test('is bounded and evicts the oldest records', () => {
     const { openStore, clock, values } = createDevice();
     const { lookups } = openStore();

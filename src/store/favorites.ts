@@ -38,6 +38,7 @@ export function createFavorites(dependencies: TableDependencies) {
     /** Undoes `remove`, unless the station was starred again in the meantime. */
     restore: (favorite: Favorite) => saveFavorite(getFavorite(favorite.mode, favorite.callsign) ?? favorite),
     list: table.listRows,
+    preload: table.preloadRows,
     subscribe: table.subscribe,
 
     toggle: (mode: LookupMode, callsign: string, snapshot: StationRecord) => {

@@ -1,5 +1,5 @@
 import {
-  formatRecordLocation,
+  formatCurrentLocation,
   lookupModeSchema,
   type LookupMode,
   type StationRecord,
@@ -59,7 +59,7 @@ export function createHistory(dependencies: TableDependencies) {
         lookedUpAt: clock.now(),
         found: record !== null,
         name: record?.name ?? null,
-        location: record && formatRecordLocation(record),
+        location: record && formatCurrentLocation(callsign, record),
         sequenceNumber: (table.listRows()[0]?.sequenceNumber ?? 0) + 1,
       }),
   };

@@ -24,6 +24,13 @@ export function createLookupCache(dependencies: TableDependencies) {
   }
 
   return {
+    /** Evicts from a nearly full cache in short steps, so that a lookup rarely has to. */
+    *pruneRecords(): Generator<void> {
+      if (table.countStoredRows() < MAX_CACHED_RECORD_COUNT - EVICTION_BATCH_SIZE / 2) return;
+      yield* table.preloadRows();
+      evictOldestRecords();
+    },
+
     /** Returns the record that was saved for the query within the last 24 hours. */
     getCachedRecord: (mode: LookupMode, callsign: string): StationRecord | undefined => {
       const entry = table.getRow(getStationRowId({ mode, callsign }));

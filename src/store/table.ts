@@ -3,6 +3,8 @@ import type { z } from 'zod';
 import type { Clock } from '../platform/Platform';
 import type { RowPersistence } from './rowPersistence';
 
+const PRELOAD_BATCH_SIZE = 25;
+
 export interface TableDependencies {
   store: Store;
   persistence: RowPersistence;
@@ -70,8 +72,18 @@ export function createTable<Row extends object>(
     return sortedRows;
   }
 
+  /** Loads one batch of rows per iteration, so that a later `listRows` has none left to load. */
+  function* preloadRows(): Generator<void> {
+    const rowIds = listStoredRowIds();
+    while (rowIds.length > 0) {
+      store.transaction(() => rowIds.splice(0, PRELOAD_BATCH_SIZE).forEach(getRow));
+      yield;
+    }
+  }
+
   return {
     getRow,
+    preloadRows,
     listRows,
     countStoredRows: () => listStoredRowIds().length,
     setRow: (rowId: string, row: Row) => writeRow(rowId, row),

@@ -1,4 +1,4 @@
-import { formatRecordLocation, isDxRecord } from '@callsign-lookup/core';
+import { formatCurrentLocation, isDxRecord } from '@callsign-lookup/core';
 import type { Favorite } from '../../store/favorites';
 import { StationRow } from '../../ui/StationRow';
 import { useAppNavigation } from '../routes';
@@ -16,7 +16,7 @@ export function FavoriteRow({
       callsign={callsign}
       mode={mode}
       name={snapshot.name}
-      location={formatRecordLocation(snapshot)}
+      location={formatCurrentLocation(callsign, snapshot)}
       detail={mode}
       onPress={() => navigation.navigate('Station', { callsign, mode })}
       {...props}

@@ -1,4 +1,4 @@
-import { formatRecordLocation } from '@callsign-lookup/core';
+import { formatCurrentLocation } from '@callsign-lookup/core';
 import Star from 'lucide-react-native/icons/star';
 import type { Favorite } from '../../store/favorites';
 import { useDeviceStore, useFavorites } from '../../store/hooks';
@@ -7,7 +7,7 @@ import { SavedStationList } from '../savedStations/SavedStationList';
 import { FavoriteRow } from './FavoriteRow';
 
 function getFilterText({ callsign, snapshot }: Favorite): string {
-  return [callsign, snapshot.name, formatRecordLocation(snapshot)].join(' ');
+  return [callsign, snapshot.name, formatCurrentLocation(callsign, snapshot)].join(' ');
 }
 
 export function FavoritesScreen() {

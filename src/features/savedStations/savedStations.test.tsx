@@ -60,6 +60,12 @@ describe.each([
     });
   });
 
+  test('omits the home town of a station that is away from home', async () => {
+    await renderList([createLicenseRecord({ callsign: 'VP2E/K9ZZQ' })]);
+    expect(screen.getByText('PAT SAMPLE')).toBeOnTheScreen();
+    expect(screen.queryByText(/SPRINGFIELD/)).toBeNull();
+  });
+
   test('deletes by screen reader action or in edit mode, and undoes each deletion', async () => {
     const { platform } = await renderList(RECORDS);
     fireEvent(screen.getByRole('button', { name: /Jürgen/ }), 'accessibilityAction', {
