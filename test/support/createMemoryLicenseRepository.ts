@@ -84,9 +84,15 @@ function filterLicenses(
       .sort((a, b) => compareText(buildCityKey(a.city), buildCityKey(b.city)));
   }
   if (name) {
-    const queryWords = parseNameQuery(name);
+    const wordLists = parseNameQuery(name);
     matches = matches
-      .map((license) => ({ license, key: findMatchingNameKey(formatEntityName(license), queryWords) ?? '' }))
+      .map((license) => ({
+        license,
+        key:
+          wordLists
+            .flatMap((words) => findMatchingNameKey(formatEntityName(license), words) ?? [])
+            .sort(compareText)[0] ?? '',
+      }))
       .filter(({ key }) => key)
       .sort((a, b) => compareText(a.key, b.key) || a.license.systemId - b.license.systemId)
       .map(({ license }) => license);

@@ -16,7 +16,7 @@ export function spawnCommand(
 ) {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', `server/src/commands/${commandName}.ts`, ...commandArguments],
+    ['--require', 'tsx/cjs', `server/src/commands/${commandName}.ts`, ...commandArguments],
     {
       cwd: PROJECT_DIRECTORY,
       env: {

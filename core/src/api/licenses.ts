@@ -63,18 +63,10 @@ const searchTextSchema = z
   .string()
   .max(MAX_SEARCH_TEXT_LENGTH, `Use at most ${MAX_SEARCH_TEXT_LENGTH} characters`);
 
-function findStateCode(text: string): string | undefined {
+export function findStateCode(text: string): string | undefined {
   const upperCaseText = text.replace(/\./g, '').toUpperCase();
   return US_STATES.find(({ code, name }) => code === upperCaseText || name.toUpperCase() === upperCaseText)
     ?.code;
-}
-
-/** Reads "Newington, CT" or "Newington CT" as a city and a state, unless another state is chosen. */
-function splitCityAndState<Query extends { city?: string; state?: string }>(query: Query): Query {
-  const [, city, stateText = ''] =
-    /^([^,]+?)(?:\s*,\s*|\s+(?=(?:\w\.?){2}$))([^,]+)$/.exec(query.city ?? '') ?? [];
-  const state = findStateCode(stateText);
-  return state && (query.state ?? state) === state ? { ...query, city, state } : query;
 }
 
 const stateInputSchema = z.string().transform(findStateCode).pipe(z.string('Choose a US state or territory'));
@@ -110,8 +102,7 @@ export const searchQuerySchema = z
   .refine(
     ({ name, city, state, zip, operClass }) => name ?? city ?? state ?? zip ?? operClass,
     'Fill in at least one field',
-  )
-  .transform(splitCityAndState);
+  );
 
 /** Part of a callsign, or a miscopied one. Text that no callsign contains matches nothing. */
 const callsignTextSchema = z

@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { lstat, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -11,6 +11,8 @@ import { IngestError, MissingArchiveError } from './IngestError';
 /** The largest FCC amateur archive has about 320 MB. */
 const MAX_DOWNLOAD_BYTES = 2 ** 31;
 const DOWNLOAD_TIMEOUT_MS = HOUR_MS;
+const DIRECTORY_PREFIX = 'callsign-lookup-download-';
+const STALE_DIRECTORY_AGE_MS = 3 * DOWNLOAD_TIMEOUT_MS;
 const NOT_MODIFIED = 304;
 /** The FCC redirects a request for a missing file to an HTML page. */
 const MISSING_FILE_STATUSES = [302, 404];
@@ -62,10 +64,23 @@ export async function downloadArchive(url: string, options: DownloadOptions): Pr
   }
 }
 
+/** Removes what a killed process left. A directory of another user cannot be removed, which is not an error. */
+async function removeStaleDirectories(): Promise<void> {
+  const names = (await readdir(tmpdir())).filter((name) => name.startsWith(DIRECTORY_PREFIX));
+  await Promise.allSettled(
+    names.map(async (name) => {
+      const directory = path.join(tmpdir(), name);
+      if (Date.now() - (await lstat(directory)).mtimeMs > STALE_DIRECTORY_AGE_MS)
+        await rm(directory, { recursive: true });
+    }),
+  );
+}
+
 export async function runWithDownloadDirectory<Result>(
   operation: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'fcc-download-'));
+  await removeStaleDirectories();
+  const directory = await mkdtemp(path.join(tmpdir(), DIRECTORY_PREFIX));
   try {
     return await operation(directory);
   } finally {

@@ -1,3 +1,6 @@
+import { existsSync, mkdtempSync, utimesSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import {
   buildArchive,
   createApplication,
@@ -119,7 +122,24 @@ test('loads the dailies again after an older weekly was forced', async () => {
   expect(await readIngestLog()).toEqual(['weekly 5', 'daily 7', 'weekly 5', 'daily 7']);
 });
 
-test('loads nothing past a failed weekly, says why, and recovers', async () => {
+test('loads the first weekly under a newer daily that was ingested by hand', async () => {
+  await publishDailies(5, 6);
+  const members = formatLicenseMembers([createLicense({ systemId: 100, callsign: 'K0AA' })]);
+  await ingestMembers(database.pool, { createdAt: getTime(7, 12), members, fileName: 'l_am_mon.zip' });
+  await runUpdate();
+  expect(await readIngestLog()).toEqual(['daily 7', 'weekly 5', 'daily 6', 'daily 7']);
+});
+
+test('continues with the dailies after a failed weekly if they leave no gap', async () => {
+  await publishDailies(9);
+  await runUpdate();
+  responsesByPath.set(WEEKLY_PATH, sendHtml);
+  await publishDailies(10, 11, 12);
+  await expect(runUpdate()).rejects.toThrow('complete/l_amat.zip');
+  expect(await readIngestLog()).toEqual(['weekly 5', 'daily 10', 'daily 11', 'daily 12', 'daily 13']);
+});
+
+test('waits for a failed weekly that has to fill a gap, says why, and recovers', async () => {
   await runUpdate();
   const archive = responsesByPath.get(WEEKLY_PATH);
   await publishDailies(12);
@@ -158,6 +178,13 @@ test('loads the dailies before a failed one and the applications, and the rest o
   await publishDailies(7);
   await runUpdate();
   expect(await readIngestLog()).toEqual(['weekly 5', 'daily 6', 'daily 7', 'daily 8', 'daily 9']);
+});
+
+test('removes the download directory that a killed process left', async () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'callsign-lookup-download-'));
+  utimesSync(directory, 0, 0);
+  await runUpdate();
+  expect(existsSync(directory)).toBe(false);
 });
 
 test('stops during a stalled download when the signal aborts', async () => {

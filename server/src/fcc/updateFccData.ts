@@ -27,6 +27,8 @@ interface UpdateContext extends IngestSession, UpdateOptions {
   outputDirectory: string;
 }
 
+type HandleFailure = (fileName: string, error: unknown) => void;
+
 interface ChangedArchive {
   fileName: string;
   archive: Archive;
@@ -44,11 +46,14 @@ async function downloadIfChanged(context: UpdateContext, fileName: string): Prom
 async function loadIfNewer(
   context: UpdateContext,
   { fileName, archive, headers }: ChangedArchive,
+  isForced = false,
 ): Promise<void> {
   const { pool, logger } = context;
   const servedTime = await findArchiveTime(pool, archive.dataset);
   try {
-    const summary = (!servedTime || archive.createdAt > servedTime) && (await loadArchive(context, archive));
+    const summary =
+      (isForced || !servedTime || archive.createdAt > servedTime) &&
+      (await loadArchive(context, archive, isForced));
     if (summary)
       logger[summary.warnings.length > 0 ? 'warn' : 'info']({ fileName, ...summary }, 'FCC archive loaded');
     else
@@ -66,34 +71,31 @@ function getNextBuildTime(servedTime: Date, weekday: number): number {
   return (Math.floor(servedTime.getTime() / DAY_MS) + dayCount) * DAY_MS;
 }
 
-/** Calls `onFailure` for each archive that could not be loaded. */
-async function updateDataset(
-  context: UpdateContext,
-  onFailure: (fileName: string, error: unknown) => void,
-): Promise<void> {
-  const prefix = FILE_NAME_PREFIXES[context.dataset];
-  const weeklyName = `complete/${prefix}_amat.zip`;
+/** Returns whether it succeeded. */
+async function updateFromWeekly(context: UpdateContext, onFailure: HandleFailure): Promise<boolean> {
+  const fileName = `complete/${FILE_NAME_PREFIXES[context.dataset]}_amat.zip`;
+  // Dailies alone are a fraction of the data. The first weekly replaces them, and the newer ones are loaded again.
+  const isFirstWeekly = (await findWeeklyRecordCount(context.pool, context.dataset)) === 0;
   try {
-    const weekly = await downloadIfChanged(context, weeklyName);
-    if (weekly) await loadIfNewer(context, weekly);
+    const weekly = await downloadIfChanged(context, fileName);
+    if (weekly) await loadIfNewer(context, weekly, isFirstWeekly);
+    return true;
   } catch (error) {
-    // A newer daily would make the weekly too old to load on the next attempt.
-    onFailure(weeklyName, error);
-    return;
+    onFailure(fileName, error);
+    return false;
   }
+}
+
+async function updateDataset(context: UpdateContext, onFailure: HandleFailure): Promise<void> {
+  const hasCurrentWeekly = await updateFromWeekly(context, onFailure);
   const servedTime = await findArchiveTime(context.pool, context.dataset);
   if (!servedTime) return;
-  if ((await findWeeklyRecordCount(context.pool, context.dataset)) === 0)
-    context.logger.warn(
-      { fileName: weeklyName },
-      'the data is only dailies: ingest the weekly archive with --force',
-    );
 
   // Daily names are reused each week, so only the archives themselves tell their order.
   const dailies: ChangedArchive[] = [];
   let firstGapTime = Infinity;
   for (const [weekday, weekdayName] of WEEKDAY_NAMES.entries()) {
-    const fileName = `daily/${prefix}_am_${weekdayName}.zip`;
+    const fileName = `daily/${FILE_NAME_PREFIXES[context.dataset]}_am_${weekdayName}.zip`;
     try {
       const daily = await downloadIfChanged(context, fileName);
       if (daily) dailies.push(daily);
@@ -106,6 +108,9 @@ async function updateDataset(
       firstGapTime = Math.min(firstGapTime, getNextBuildTime(servedTime, weekday));
     }
   }
+  // After a week a daily has been overwritten. Loading the others would make the weekly too old to fill that gap.
+  const overwriteTime = servedTime.getTime() + 7 * DAY_MS;
+  if (!hasCurrentWeekly && dailies.some(({ archive }) => archive.createdAt.getTime() > overwriteTime)) return;
   dailies.sort((a, b) => a.archive.createdAt.getTime() - b.archive.createdAt.getTime());
   for (const daily of dailies.filter(({ archive }) => archive.createdAt.getTime() < firstGapTime)) {
     try {
@@ -119,7 +124,7 @@ async function updateDataset(
 
 /**
  * Brings licenses, then applications, up to date: the weekly archive if it is new, then each newer daily in date
- * order. No archive is loaded past one that failed, so a retry leaves no gap. Throws if any archive failed.
+ * order. After a failure it loads only archives that leave no gap. Throws if any archive failed.
  */
 export async function updateFccData(options: UpdateOptions): Promise<void> {
   const failures: string[] = [];

@@ -62,6 +62,22 @@ test.each([
   expect(await readList(`/search?${query}`, searchResponseSchema)).toEqual({ results, page, hasMore });
 });
 
+test('/search reads two letters after a city as a state only if that state has the city', async () => {
+  const cityRepository = createMemoryLicenseRepository([
+    createLicense({ systemId: 1, callsign: 'K6SM', city: 'Santa Maria', state: 'CA' }),
+    createLicense({ systemId: 2, callsign: 'K4SG', city: 'Springfield', state: 'GA' }),
+    createLicense({ systemId: 3, callsign: 'K2SG', city: 'Springfield Gardens', state: 'NY' }),
+  ]);
+  for (const [city, callsign] of [
+    ['Santa+Ma', 'K6SM'],
+    ['Springfield+GA', 'K4SG'],
+    ['Springfield+Gar', 'K2SG'],
+  ])
+    expect((await sendRequest(`/search?city=${city}`, cityRepository)).body.results).toMatchObject([
+      { callsign },
+    ]);
+});
+
 test('/match says whether there are more than fifty matches', async () => {
   expect(await readList('/match?pattern=w1**', matchResponseSchema)).toEqual({
     results: CALLSIGNS.slice(0, 50),

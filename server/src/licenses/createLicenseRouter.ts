@@ -18,6 +18,7 @@ import { parseCallsignParameter } from '../http/parseCallsignParameter';
 import { parseRequest } from '../http/parseRequest';
 import { requireLoadedData } from '../http/requireLoadedData';
 import type { LicenseRepository } from './LicenseRepository';
+import { resolveCityAndState } from './resolveCityAndState';
 
 /** `summaries` must have been read with a limit of `pageSize` + 1. */
 function createPage(summaries: LicenseSummary[], pageSize: number) {
@@ -48,7 +49,7 @@ export function createLicenseRouter(repository: LicenseRepository): Router {
       const { page, ...criteria } = parseRequest(searchQuerySchema, request.query);
       await requireData();
       const summaries = await repository.findByCriteria(
-        criteria,
+        await resolveCityAndState(repository, criteria),
         SEARCH_PAGE_SIZE + 1,
         (page - 1) * SEARCH_PAGE_SIZE,
       );

@@ -35,6 +35,7 @@ const CITY_EXPANSIONS = new Map([
     TWP: 'TOWNSHIP',
   }),
 ]);
+const PARTICLES = /\b(D[AEIU]?|DE[LNR]|L[AE]|MAC|O|V[AO]N) /g;
 const DIRECTIONS = new Map(Object.entries({ N: 'NORTH', E: 'EAST', S: 'SOUTH', W: 'WEST' }));
 
 /** These match the nine names and cities in ten that need no Unicode folding. */
@@ -120,9 +121,13 @@ export function buildNameKeys(name: string): NameKey[] {
 }
 
 /**
- * Returns the words of a typed name, the longest first, because it is the most selective. A name matches when each
- * of them starts a different word of it.
+ * Returns one or two word lists for a typed name: "De Luca" is also DELUCA. A name matches when each word of a list
+ * starts a different word of it. The longest word is first, because it is the most selective.
  */
-export function parseNameQuery(text: string): string[] {
-  return splitWords(text).sort((a, b) => b.length - a.length || (a < b ? -1 : 1));
+export function parseNameQuery(text: string): string[][] {
+  const spacedName = splitWords(text).join(' ');
+  const spellings = new Set([spacedName, spacedName.replace(PARTICLES, '$1')]);
+  return [...spellings]
+    .filter(Boolean)
+    .map((spelling) => spelling.split(' ').sort((a, b) => b.length - a.length || (a < b ? -1 : 1)));
 }

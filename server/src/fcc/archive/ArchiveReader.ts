@@ -22,9 +22,7 @@ export class ArchiveReader {
   ) {}
 
   requireMembers(recordTypes: RecordType[]): void {
-    const missingType = recordTypes.find(
-      (recordType) => !this.archive.findMember(recordType)?.entry.uncompressedSize,
-    );
+    const missingType = recordTypes.find((recordType) => this.archive.getMemberSize(recordType) === 0);
     if (missingType)
       throw new IngestError(`${missingType}.dat is missing or empty in this ${this.archive.period} archive`);
   }

@@ -1,6 +1,6 @@
+import { findDelimiters } from './findDelimiters';
 import { parseDayNumber, parseDigits, type DayNumber } from './parseDayNumber';
 
-const PIPE = 0x7c;
 const SPACE = 0x20;
 const LOWER_CASE_A = 0x61;
 const MAX_ID_DIGITS = 9;
@@ -36,10 +36,8 @@ export class FccRecord {
       this.text = text;
     }
     const offsets = this.delimiterOffsets;
-    let fieldCount = 1;
+    const fieldCount = findDelimiters(this.view, start, end, offsets);
     offsets[0] = start - 1;
-    for (let offset = start; offset < end; offset++)
-      if (bytes[offset] === PIPE) offsets[fieldCount++] = offset;
     offsets[fieldCount] = end;
     return fieldCount;
   }

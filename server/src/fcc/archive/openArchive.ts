@@ -25,6 +25,8 @@ export interface Archive {
   /** As declared in `counts`, by record type. */
   lineCounts: ReadonlyMap<string, number>;
   findMember: (recordType: string) => ZipMember | undefined;
+  /** In bytes after expansion; 0 for an absent member. */
+  getMemberSize: (recordType: string) => number;
 }
 
 /** Reads the directory and the `counts` member of an FCC archive. Holds no open file. */
@@ -37,6 +39,7 @@ export async function openArchive(archivePath: string): Promise<Archive> {
     );
   const { createdAt, lineCounts, hasDailyPaths } = parseCounts(await text(readZipMember(countsMember)));
   const findMember = (recordType: string) => members.get(`${recordType}.DAT`);
+  const getMemberSize = (recordType: string) => findMember(recordType)?.entry.uncompressedSize ?? 0;
   // Only its name identifies the archive of a day without changes.
   const dailyPrefix = DAILY_FILE_NAME_PATTERN.exec(path.basename(archivePath).toLowerCase())?.[1];
   const hasApplications = ['AD', 'VC'].some(
@@ -46,8 +49,9 @@ export async function openArchive(archivePath: string): Promise<Archive> {
     dataset: hasApplications || dailyPrefix === FILE_NAME_PREFIXES.applications ? 'applications' : 'licenses',
     period: hasDailyPaths || dailyPrefix ? 'daily' : 'weekly',
     createdAt,
-    isEmpty: !['HD', 'AD'].some((recordType) => findMember(recordType)?.entry.uncompressedSize),
+    isEmpty: getMemberSize('HD') + getMemberSize('AD') === 0,
     lineCounts,
     findMember,
+    getMemberSize,
   };
 }

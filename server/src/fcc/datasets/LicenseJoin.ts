@@ -7,6 +7,7 @@ const HD = { callsign: 5, status: 6, grantDate: 8, expiryDate: 9, cancellationDa
 const AM = { operClass: 6, trusteeCallsign: 9, previousCallsign: 16, trusteeName: 18 };
 
 const MAX_CALLSIGN_LENGTH = 10;
+const MAX_ISSUED_CALLSIGN_LENGTH = 6;
 /** A license can have no callsign. */
 const CALLSIGN_PATTERN = new RegExp(`^(?:[A-Z0-9]{3,${MAX_CALLSIGN_LENGTH}})?$`);
 const STATUS_CODES: readonly string[] = licenseStatusSchema.options;
@@ -24,13 +25,14 @@ export class LicenseJoin {
     this.columns = {
       id: new IdColumn(capacity),
       callsign: new TextColumn(capacity, MAX_CALLSIGN_LENGTH),
-      previousCallsign: new TextColumn(capacity, MAX_CALLSIGN_LENGTH),
+      previousCallsign: new TextColumn(capacity, MAX_ISSUED_CALLSIGN_LENGTH),
       status: new TextColumn(capacity, 1),
       operClass: new TextColumn(capacity, 1),
       grantDate: new DateColumn(capacity),
       expiryDate: new DateColumn(capacity),
       cancellationDate: new DateColumn(capacity),
       lastActionDate: new DateColumn(capacity),
+      hasTrustee: new Uint8Array(capacity),
       hasAmateurRecord: new Uint8Array(capacity),
       hasEntityRecord: new Uint8Array(capacity),
     };
@@ -76,12 +78,15 @@ export class LicenseJoin {
       throw new MalformedRecordError(`field ${AM.operClass} is not an operator class`);
     const rowIndex = this.matchRecord(record, this.columns.hasAmateurRecord);
     this.columns.operClass.set(rowIndex, operClass);
-    this.columns.previousCallsign.set(rowIndex, record.getCode(AM.previousCallsign));
-    if (!record.isEmpty(AM.trusteeCallsign) || !record.isEmpty(AM.trusteeName))
-      this.trustees.set(rowIndex, {
-        callsign: record.copyText(AM.trusteeCallsign).toUpperCase(),
-        name: record.copyText(AM.trusteeName),
-      });
+    const previousCallsign = record.getCode(AM.previousCallsign);
+    if (previousCallsign.length <= MAX_ISSUED_CALLSIGN_LENGTH)
+      this.columns.previousCallsign.set(rowIndex, previousCallsign);
+    if (record.isEmpty(AM.trusteeCallsign) && record.isEmpty(AM.trusteeName)) return;
+    this.columns.hasTrustee[rowIndex] = 1;
+    this.trustees.set(rowIndex, {
+      callsign: record.copyText(AM.trusteeCallsign).toUpperCase(),
+      name: record.copyText(AM.trusteeName),
+    });
   }
 
   /** Returns the row index of the license of `record`. */

@@ -2,6 +2,7 @@ import { ArchiveReader } from '../archive/ArchiveReader';
 import { MalformedRecordError, type FccRecord } from '../archive/FccRecord';
 import type { DayNumber } from '../archive/parseDayNumber';
 import { findWeeklyRecordCount } from '../ingestLog';
+import { CopyEncoder } from '../staging/CopyEncoder';
 import { copyIntoStaging } from '../staging/copyIntoStaging';
 import { STAGING_SCHEMA } from '../staging/stagingSchema';
 import type { Dataset } from './Dataset';
@@ -68,7 +69,8 @@ export const applicationDataset: Dataset = {
   async stageRecords(session, reader) {
     if (reader.archive.period === 'weekly') reader.requireMembers(['AD']);
     const { recordCount, pendingByFileNumber, changedFileNumbers } = await readApplications(reader);
-    await copyIntoStaging(session, 'vanity_requests', REQUEST_COLUMNS, ({ encoder }) => {
+    await copyIntoStaging(session, 'vanity_requests', REQUEST_COLUMNS, (sendRows) => {
+      const encoder = new CopyEncoder();
       for (const [fileNumber, { callsigns, receiptDate }] of pendingByFileNumber) {
         for (const callsign of callsigns) {
           encoder.startRow(REQUEST_COLUMNS.length);
@@ -77,6 +79,7 @@ export const applicationDataset: Dataset = {
           encoder.writeInteger(receiptDate);
         }
       }
+      return sendRows(encoder.takeBytes());
     });
     return {
       recordCount,

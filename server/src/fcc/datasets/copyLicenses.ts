@@ -1,10 +1,12 @@
-import { buildCityKey, buildNameKeys } from '../../licenses/searchKeys';
+import { buildCityKey } from '../../licenses/searchKeys';
 import type { ArchiveReader } from '../archive/ArchiveReader';
 import type { FccRecord } from '../archive/FccRecord';
 import type { IngestSession } from '../runIngestSession';
-import type { CopyEncoder } from '../staging/CopyEncoder';
+import { CopyEncoder } from '../staging/CopyEncoder';
 import { copyIntoStaging } from '../staging/copyIntoStaging';
+import { copyNames } from './copyNames';
 import type { LicenseJoin } from './LicenseJoin';
+import { FILTER_COLUMNS } from './nameRows';
 import { readLicenses } from './readLicenses';
 
 const EN = {
@@ -25,8 +27,6 @@ const EN = {
 const STATE_LENGTH = 2;
 const ZIP_LENGTH = 5;
 
-const FILTER_COLUMNS = ['id', 'oper_class', 'state', 'zip', 'city_key'];
-const NAME_COLUMNS = [...FILTER_COLUMNS, 'name_key', 'shared_prefix_length'];
 const LICENSE_COLUMNS = [
   ...FILTER_COLUMNS,
   ...['grant_date', 'expiry_date', 'cancellation_date', 'last_action_date'],
@@ -73,7 +73,7 @@ function encodeJoinColumns(encoder: CopyEncoder, { columns, trustees }: LicenseJ
   columns.status.writeText(rowIndex, encoder);
   columns.callsign.writeText(rowIndex, encoder);
   columns.previousCallsign.writeText(rowIndex, encoder);
-  const trustee = trustees.get(rowIndex);
+  const trustee = columns.hasTrustee[rowIndex] ? trustees.get(rowIndex) : undefined;
   encoder.writeText(trustee?.callsign ?? '');
   encoder.writeText(trustee?.name ?? '');
 }
@@ -101,21 +101,19 @@ function createLicenseEncoder(licenses: CopyEncoder, names: CopyEncoder) {
     encodeJoinColumns(licenses, join, rowIndex);
     encodeEntityColumns(licenses, entity);
     if (!isSearchable) return;
-    for (const { key, sharedPrefixLength } of buildNameKeys(getSearchableName(entity))) {
-      names.startRow(NAME_COLUMNS.length);
-      names.writeEncodedColumns(licenses, filtersStart, filtersEnd);
-      names.writeText(key);
-      names.writeInteger(sharedPrefixLength);
-    }
+    names.writeEncodedColumns(licenses.view, filtersStart, filtersEnd);
+    names.writeText(getSearchableName(entity));
   };
 }
 
 /** Fills the staging `licenses` and `license_names` in one pass, on a connection each. Returns the license count. */
 export function copyLicenses(session: IngestSession, reader: ArchiveReader): Promise<number> {
-  return copyIntoStaging(session, 'licenses', LICENSE_COLUMNS, (licenses) =>
-    copyIntoStaging(session, 'license_names', NAME_COLUMNS, (names) =>
-      readLicenses(reader, createLicenseEncoder(licenses.encoder, names.encoder), () =>
-        Promise.all([licenses.flush(), names.flush()]),
+  const licenses = new CopyEncoder();
+  const names = new CopyEncoder();
+  return copyIntoStaging(session, 'licenses', LICENSE_COLUMNS, (sendLicenses) =>
+    copyNames(session, reader.archive, (sendNames) =>
+      readLicenses(reader, createLicenseEncoder(licenses, names), () =>
+        Promise.all([sendLicenses(licenses.takeBytes()), sendNames(names.takeBytes())]),
       ),
     ),
   );

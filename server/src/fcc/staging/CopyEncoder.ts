@@ -1,9 +1,6 @@
 import type { TextSink } from '../archive/FccRecord';
 
-/** The signature, the flags and the length of the header extension. */
-const HEADER = 'PGCOPY\n\xff\r\n\0\0\0\0\0\0\0\0\0';
 const NULL_LENGTH = -1;
-const END_OF_DATA = -1;
 const MAX_ASCII_CODE = 0x7f;
 const NON_ASCII_BITS = 0x80808080 | 0;
 const MAX_BYTES_PER_CODE_UNIT = 3;
@@ -11,9 +8,9 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 /** Encodes rows in the binary format of PostgreSQL's COPY, which needs no escaping and no parsing of dates. */
 export class CopyEncoder implements TextSink {
   private buffer = Buffer.alloc(2 ** 16);
-  private view = new DataView(this.buffer.buffer);
+  view = new DataView(this.buffer.buffer);
   /** The offset of the next byte. `takeBytes` resets it. */
-  length = this.buffer.write(HEADER, 'latin1');
+  length = 0;
 
   startRow(columnCount: number): void {
     this.reserveBytes(2);
@@ -56,15 +53,11 @@ export class CopyEncoder implements TextSink {
     this.length += 4 + byteCount;
   }
 
-  /** Repeats the columns that `source` encoded between two values of its `length`. */
-  writeEncodedColumns(source: CopyEncoder, start: number, end: number): void {
+  /** Repeats the columns that lie in another encoder's `view` between two values of its `length`. */
+  writeEncodedColumns(source: DataView, start: number, end: number): void {
     this.reserveBytes(end - start);
-    this.copyBytes(source.view, start, end - start, this.length);
+    this.copyBytes(source, start, end - start, this.length);
     this.length += end - start;
-  }
-
-  writeTrailer(): void {
-    this.startRow(END_OF_DATA);
   }
 
   /** Returns the bytes that were encoded since the previous call. */

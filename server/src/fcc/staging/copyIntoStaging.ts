@@ -1,21 +1,21 @@
 import { once } from 'node:events';
 import { from as copyFrom } from 'pg-copy-streams';
 import type { IngestSession } from '../runIngestSession';
-import { CopyEncoder } from './CopyEncoder';
 import { runStagingTransaction, STAGING_SCHEMA } from './stagingSchema';
 
-interface CopyTarget {
-  encoder: CopyEncoder;
-  /** Sends the encoded rows, and resolves when the connection accepts more. */
-  flush: () => Promise<void>;
-}
+/** The signature, the flags and the length of the header extension. */
+const HEADER = Buffer.from('PGCOPY\n\xff\r\n\0\0\0\0\0\0\0\0\0', 'latin1');
+const TRAILER = Buffer.from([0xff, 0xff]);
 
-/** Fills a staging table with the rows that `writeRows` encodes, in the order of `columns`. */
+/** Resolves when the receiver accepts more. */
+export type SendBytes = (bytes: Uint8Array) => Promise<void>;
+
+/** Fills a staging table with the rows that `writeRows` sends: `columns`, encoded by a `CopyEncoder`. */
 export function copyIntoStaging<Result>(
   session: IngestSession,
   table: string,
   columns: string[],
-  writeRows: (target: CopyTarget) => Result | Promise<Result>,
+  writeRows: (sendRows: SendBytes) => Promise<Result>,
 ): Promise<Result> {
   return runStagingTransaction(session, async (client) => {
     // FREEZE enables index-only scans without a VACUUM. It requires a TRUNCATE in the same transaction.
@@ -26,18 +26,15 @@ export function copyIntoStaging<Result>(
     // pg-copy-streams emits `error` without destroying the stream, possibly between two writes.
     let failure: Error | undefined;
     stream.on('error', (error) => (failure ??= error));
-    const encoder = new CopyEncoder();
-    const takeBytes = () => {
+    const sendBytes: SendBytes = async (bytes) => {
       if (failure) throw failure;
-      return encoder.takeBytes();
-    };
-    const flush = async () => {
-      if (!stream.write(takeBytes())) await once(stream, 'drain');
+      if (!stream.write(bytes)) await once(stream, 'drain');
     };
 
-    const result = await writeRows({ encoder, flush });
-    encoder.writeTrailer();
-    await once(stream.end(takeBytes()), 'finish');
+    await sendBytes(HEADER);
+    const result = await writeRows(sendBytes);
+    if (failure) throw failure;
+    await once(stream.end(TRAILER), 'finish');
     return result;
   });
 }

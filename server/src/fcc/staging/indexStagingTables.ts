@@ -2,8 +2,9 @@ import type { IngestSession } from '../runIngestSession';
 import { runStagingTransaction, STAGING_SCHEMA } from './stagingSchema';
 
 const CONNECTION_COUNT = 4;
+/** 96 MB is the least that allows two parallel workers for an index. More memory does not sort faster. */
 const BUILD_SETTINGS =
-  "SET LOCAL maintenance_work_mem = '256MB'; SET LOCAL work_mem = '128MB'; SET LOCAL jit = off";
+  "SET LOCAL maintenance_work_mem = '96MB'; SET LOCAL work_mem = '128MB'; SET LOCAL jit = off";
 
 /** The migrations are the only definition of the indexes: this reads them back from the served tables. */
 async function listIndexStatements({ lockClient }: IngestSession, tables: string[]): Promise<string[]> {

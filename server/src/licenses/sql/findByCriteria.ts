@@ -56,15 +56,20 @@ function planScan(
   };
 }
 
+function mergeNameScans(scans: string[], limitPlaceholder: string): string {
+  const branches = scans.map((scan) => `(SELECT id, name_key ${scan} LIMIT ${limitPlaceholder})`);
+  return `FROM (${branches.join(' UNION ALL ')}) matches GROUP BY id ORDER BY min(name_key), id`;
+}
+
 export async function findByCriteria(
   pool: Pool,
   { name, city, state, zip, operClass }: SearchCriteria,
   limit: number,
   offset: number,
 ): Promise<LicenseSummary[]> {
-  const nameWords = name ? parseNameQuery(name) : undefined;
+  const nameWordLists = name ? parseNameQuery(name) : [undefined];
   const cityKey = city ? buildCityKey(city) : undefined;
-  if (nameWords?.length === 0 || cityKey === '') return [];
+  if (nameWordLists.length === 0 || cityKey === '') return [];
   const exactValues = Object.entries({
     zip: zip ?? '',
     state: state ?? '',
@@ -73,17 +78,18 @@ export async function findByCriteria(
 
   const values: (string | number)[] = [];
   const bindValue: BindValue = (value) => `$${values.push(value)}`;
-  const { table, order, conditions } = planScan(nameWords, cityKey, exactValues, bindValue);
-  conditions.push(
-    ...exactValues.map(([column, value]) => `${column} = ${bindValue(value)}`),
-    IS_NOT_SUPERSEDED,
-  );
-  if (cityKey) conditions.push(buildCityCondition(cityKey, bindValue));
+  const scans = nameWordLists.map((nameWords) => {
+    const { table, order, conditions } = planScan(nameWords, cityKey, exactValues, bindValue);
+    conditions.push(
+      ...exactValues.map(([column, value]) => `${column} = ${bindValue(value)}`),
+      IS_NOT_SUPERSEDED,
+    );
+    if (cityKey) conditions.push(buildCityCondition(cityKey, bindValue));
+    return `FROM ${table} WHERE ${conditions.join(' AND ')} ORDER BY ${order}`;
+  });
+  const scan = scans.length > 1 ? mergeNameScans(scans, bindValue(offset + limit)) : scans[0]!;
   const { rows } = await pool.query<LicenseSummary>(
-    selectSummariesByIds(
-      `SELECT id FROM ${table} WHERE ${conditions.join(' AND ')}
-       ORDER BY ${order} LIMIT ${bindValue(limit)} OFFSET ${bindValue(offset)}`,
-    ),
+    selectSummariesByIds(`SELECT id ${scan} LIMIT ${bindValue(limit)} OFFSET ${bindValue(offset)}`),
     values,
   );
   return rows;
