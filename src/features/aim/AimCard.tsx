@@ -24,12 +24,8 @@ import { PathOption } from './PathOption';
 
 const MIN_REPORTED_UNCERTAINTY_DEGREES = 3;
 
-function describeHeadingLimit({
-  bearingDegrees,
-  bearingUncertaintyDegrees,
-  isNearAntipode,
-}: StationPath): string | null {
-  if (bearingDegrees === null || bearingUncertaintyDegrees === 180) {
+function describeHeadingLimit({ bearingUncertaintyDegrees, isNearAntipode }: StationPath): string | null {
+  if (bearingUncertaintyDegrees === 180) {
     return isNearAntipode
       ? 'This station is almost exactly opposite you on the globe, so any heading may reach it.'
       : 'This station is so close that it could be in any direction.';
@@ -44,7 +40,7 @@ function describeDeclination(declinationDegrees: number, date: Date): string {
   return `Magnetic declination at your end: ${angle} (WMM2025).${expiryNote}`;
 }
 
-/** Renders nothing without an origin: Station Detail asks for one. */
+/** Renders nothing without an origin or a heading: `PathPanel` gives the reason. */
 export function AimCard({ stationPosition }: StationProps) {
   const origin = useOrigin();
   const units = useSetting('units');
@@ -53,8 +49,9 @@ export function AimCard({ stationPosition }: StationProps) {
   if (!origin) return null;
 
   const path = computeStationPath(origin.position, stationPosition);
-  const declinationDegrees = computeDeclination(origin.position, date);
   const { bearingDegrees } = getPathLeg(path, selectedPathType);
+  if (bearingDegrees === null) return null;
+  const declinationDegrees = computeDeclination(origin.position, date);
   const headingLimit = describeHeadingLimit(path);
 
   return (
@@ -64,7 +61,7 @@ export function AimCard({ stationPosition }: StationProps) {
           <PathOption
             key={pathType}
             pathType={pathType}
-            bearingDegrees={getPathLeg(path, pathType).bearingDegrees}
+            bearingDegrees={getPathLeg(path, pathType).bearingDegrees!}
             distance={createPathReadout(origin.position, stationPosition, units, pathType).distance}
             declinationDegrees={declinationDegrees}
             isSelected={pathType === selectedPathType}
@@ -77,17 +74,13 @@ export function AimCard({ stationPosition }: StationProps) {
           {headingLimit}
         </AppText>
       )}
-      {bearingDegrees !== null && (
-        <>
-          <HeadingDial
-            magneticBearingDegrees={toMagneticBearing(bearingDegrees, declinationDegrees)}
-            isNearMagneticPole={isNearMagneticPole(origin.position, date)}
-          />
-          <AppText variant="caption" tone="muted" style={layout.centeredText}>
-            {describeDeclination(declinationDegrees, date)}
-          </AppText>
-        </>
-      )}
+      <HeadingDial
+        magneticBearingDegrees={toMagneticBearing(bearingDegrees, declinationDegrees)}
+        isNearMagneticPole={isNearMagneticPole(origin.position, date)}
+      />
+      <AppText variant="caption" tone="muted" style={layout.centeredText}>
+        {describeDeclination(declinationDegrees, date)}
+      </AppText>
     </Card>
   );
 }

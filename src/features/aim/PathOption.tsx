@@ -13,7 +13,7 @@ import type { Readout } from '../station/pathReadout';
 
 interface PathOptionProps {
   pathType: PathType;
-  bearingDegrees: number | null;
+  bearingDegrees: number;
   distance: Readout;
   declinationDegrees: number;
   isSelected: boolean;
@@ -31,10 +31,7 @@ export function PathOption({
 }: PathOptionProps) {
   const accentColor = useToneColor('accent');
   const tone = isSelected ? 'accent' : 'secondary';
-  const bearings: Record<string, number> =
-    bearingDegrees === null
-      ? {}
-      : { true: bearingDegrees, magnetic: toMagneticBearing(bearingDegrees, declinationDegrees) };
+  const bearings = { true: bearingDegrees, magnetic: toMagneticBearing(bearingDegrees, declinationDegrees) };
 
   return (
     <Touchable

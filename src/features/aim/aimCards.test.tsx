@@ -155,18 +155,24 @@ describe('AimCard', () => {
   });
 
   test.each([
-    ['the same position', createAddress(NEW_ZEALAND), /could be in any direction/],
+    ['the same position', createAddress(NEW_ZEALAND)],
     [
       'the surrounding country',
       { position: { lat: -41, lon: 173 }, precision: 'country', grid: null, radiusKm: 700 },
-      /could be in any direction/,
     ],
-    ['the antipode', createAddress({ lat: 40.82, lon: -5 }), /opposite you on the globe/],
-  ])('has no heading and no dial for %s', async (_, stationPosition, expectedText) => {
+    ['the antipode', createAddress({ lat: 40.82, lon: -5 })],
+  ])('is omitted for %s, which has no heading', async (_, stationPosition) => {
     await renderCards({ stationPosition });
+    expect(screen.getByText('Sun and gray line')).toBeVisible();
+    expect(screen.queryByText('Aim the antenna')).toBeNull();
+  });
+
+  test.each([
+    ['the origin', { lat: -40.5, lon: 175 }, /could be in any direction/],
+    ['the antipode', { lat: 40.5, lon: -5 }, /opposite you on the globe/],
+  ])('qualifies the heading to a grid square that contains %s', async (_, position, expectedText) => {
+    await renderCards({ stationPosition: { position, precision: 'grid', grid: null, radiusKm: 100 } });
     expect(screen.getByText(expectedText)).toBeVisible();
-    expect(screen.queryByText(/°/)).toBeNull();
-    expect(screen.queryByRole('img')).toBeNull();
   });
 });
 
