@@ -8,9 +8,9 @@ import { buildArchive } from '../../../../dev/fccArchive';
 import { runWithDownloadDirectory } from '../downloadArchive';
 import { IngestError } from '../IngestError';
 import { ArchiveReader } from './ArchiveReader';
+import { parseDayNumber } from './FccRecord';
 import { openArchive } from './openArchive';
 import { parseCounts } from './parseCounts';
-import { parseDayNumber } from './parseDayNumber';
 import { RecordParser } from './RecordParser';
 
 fc.configureGlobal({ seed: 97, numRuns: 200 });

@@ -1,6 +1,5 @@
 import { ArchiveReader } from '../archive/ArchiveReader';
-import { MalformedRecordError, type FccRecord } from '../archive/FccRecord';
-import type { DayNumber } from '../archive/parseDayNumber';
+import { MalformedRecordError, type DayNumber, type FccRecord } from '../archive/FccRecord';
 import { findWeeklyRecordCount } from '../ingestLog';
 import { CopyEncoder } from '../staging/CopyEncoder';
 import { copyIntoStaging } from '../staging/copyIntoStaging';

@@ -1,7 +1,6 @@
 // Typed-array columns of a fixed capacity. The operating system commits memory only to the pages that are written.
 
-import type { TextSink } from '../archive/FccRecord';
-import type { DayNumber } from '../archive/parseDayNumber';
+import type { DayNumber, TextSink } from '../archive/FccRecord';
 
 const NULL_DAY_NUMBER = -(2 ** 30);
 
