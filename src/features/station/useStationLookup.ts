@@ -11,6 +11,7 @@ import { useDeviceStore } from '../../store/hooks';
 import { createFccRecord } from './fccRecord';
 import type { FallbackRecord, LookupResult } from './lookupResult';
 import { getLookupCallsign, type StationQuery } from './stationQuery';
+import { useMountStage } from './useMountStage';
 
 /** After this delay the server's FCC copy is requested too, so that a hanging service does not cost its timeout. */
 const SLOW_RESPONSE_MS = 1_500;
@@ -62,11 +63,13 @@ export function useStationLookup(query: StationQuery): StationLookup {
       lookups.getCachedRecord(mode, lookupCallsign) ?? lookups.getCachedRecord(mode, baseCallsign),
     snapshot: (favorites.get(mode, callsign) ?? favorites.get(mode, baseCallsign))?.snapshot,
   }));
+  // Starting a request takes time from the frame that shows a stored record.
+  const hasPainted = useMountStage(1, cachedRecord !== undefined) === 1;
 
   const serviceQuery = useQuery({
     queryKey: ['station', mode, lookupCallsign],
     queryFn: ({ signal }) => fetchServiceAnswer(config, query, { fetchedAt: clock.now(), signal }),
-    enabled: isOnline,
+    enabled: isOnline && (!cachedRecord || hasPainted),
     gcTime: 0,
   });
   const answer = serviceQuery.data;
