@@ -94,7 +94,7 @@ test('acceptance check 5: Location denied', async ({ page }) => {
   await page.getByRole('button', { name: 'Type my grid' }).click();
   await expectNoAccessibilityViolations(page);
   await submitField(page, 'My grid square', MY_GRID);
-  await expect(page.getByTestId('path-panel')).toHaveText(/10,0\d\d miFrom My grid square QF56od$/);
+  await expect(page.getByTestId('path-panel')).toHaveText(/10,0\d\d miFrom the center of your grid QF56od$/);
   await expectNoDisclosure(page, outputs);
 });
 
@@ -129,7 +129,7 @@ test('acceptance check 5: with location granted, no screen discloses the origin'
   await openTab(page, 'Home');
   await lookUpCallsign(page, 'JA1XAA', 'B');
   await expect(page.getByTestId('path-panel')).toContainText(
-    `From My grid square ${MY_GRID}You are in ${DEVICE_GRID}`,
+    `From the center of your grid ${MY_GRID}You are in ${DEVICE_GRID}`,
   );
   await page.getByRole('button', { name: 'Add to favorites' }).click();
   await visitPathScreens(page);

@@ -85,7 +85,7 @@ test('acceptance check 10: Airplane mode', async ({ page, context }) => {
   await lookUpCallsign(page, 'W1AW');
   await expect(getVisibleText(page, "You're offline")).toBeVisible();
   await expect(getLocation(page)).toHaveText(
-    /New EnglandNorth America · CQ 5 · ITU 8Estimate from the prefix/,
+    /New EnglandNorth America\s· CQ\s5\s· ITU\s8Estimate from the prefix/,
   );
   await expect(getPath(page)).toHaveText(/~0\d\d° EDistance~2,500 mi/);
   await expectNoAccessibilityViolations(page);
@@ -118,10 +118,10 @@ test('the FCC copy answers while the license service is down', async ({ page }) 
   await expect(getVisibleText(page, 'Lookup service unavailable')).toBeVisible();
   await expect(getName(page)).toHaveText(/^Sample, Pat/);
   await expect(getRecord(page)).toHaveText(new RegExp(`FCC database copy of ${DATE_PATTERN}$`));
-  await expect(getLocation(page)).toHaveText(/Approximate: ZIP code centreEM59$/);
+  await expect(getLocation(page)).toHaveText(/Approximate: ZIP code centerEM59$/);
 
   await page.unroute(LICENSE_SERVICE_PATTERN);
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('button', { name: 'Try again' }).click();
   await expect(getLocation(page)).toHaveText(/License addressEM59es$/);
 });
 
@@ -129,6 +129,7 @@ test('the wrong VFO costs one tap', async ({ page }) => {
   await page.goto('/');
   await lookUpCallsign(page, 'JA1XAA', 'A');
   await expect(getVisibleText(page, 'No current license found')).toBeVisible();
+  await expect(getVisibleText(page, 'VFO A has US calls only.')).toBeVisible();
   await page.getByRole('button', { name: 'Look up in VFO B' }).click();
   await expect(getName(page)).toHaveText('Haruki Morisawa');
 

@@ -2,7 +2,7 @@ import type { StationPosition } from '../geo';
 import type { CallArea } from './callAreas';
 import type { CountryRegion } from './countryTable';
 
-/** What a callsign alone says about a station's location. `position` is the centre of `estimatedPosition`. */
+/** What a callsign alone says about a station's location. `position` is the center of `estimatedPosition`. */
 export interface PrefixInfo extends Omit<CountryRegion, 'radiusKm'> {
   estimatedPosition: StationPosition;
 }

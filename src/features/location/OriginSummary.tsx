@@ -23,7 +23,7 @@ export function OriginSummary({ origin }: { origin: Origin }) {
   return (
     <View style={[layout.wrappingRow, layout.spaceBetween]}>
       {origin.source === 'myGrid' ? (
-        <GridPhrase phrase="From My grid square" grid={origin.grid} />
+        <GridPhrase phrase="From the center of your grid" grid={origin.grid} />
       ) : (
         <AppText variant="small" tone="secondary" style={layout.shrink}>
           From this phone

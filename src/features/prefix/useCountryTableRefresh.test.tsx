@@ -1,4 +1,4 @@
-import { BUNDLED_COUNTRY_TABLE, DAY_MS } from '@callsign-lookup/core';
+import { BUNDLED_COUNTRY_TABLE, DAY_MS, resolvePrefix } from '@callsign-lookup/core';
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
@@ -6,8 +6,8 @@ import { mockServices } from '../../../test/support/mockServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { renderCountryFile } from '../../../tools/countryTable/renderCountryFile';
 import { selectNewestTable } from './countryTableDocument';
+import { useCountryTable } from './useCountryTable';
 import { REFRESH_DELAY_MS, useCountryTableRefresh } from './useCountryTableRefresh';
-import { usePrefixInfo } from './usePrefixInfo';
 
 const RELEASE_DATE = '2027-01-05';
 
@@ -16,7 +16,7 @@ const createRelease = (releaseDate) => renderCountryFile(releaseDate).replace(/^
 
 function EntityName() {
   useCountryTableRefresh();
-  return <Text testID="entity">{usePrefixInfo('G4QQQ').dxccName}</Text>;
+  return <Text testID="entity">{resolvePrefix('G4QQQ', useCountryTable()).dxccName}</Text>;
 }
 
 /** Launches with `response` as the answer of /country-file, and waits for the refresh. */

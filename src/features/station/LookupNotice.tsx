@@ -31,6 +31,12 @@ function getProblemMessage(status: ProblemStatus, mode: LookupMode): string {
   return LOOKUP_MESSAGES[status];
 }
 
+/** Returns why "not found" does not mean that the station is unlicensed. */
+function getNotFoundCaveat({ mode, callsign }: StationQuery): string | null {
+  if (mode === 'DX') return 'It may still be licensed.';
+  return isUsCallsign(callsign) ? null : 'VFO A has US calls only.';
+}
+
 /** VFO A cannot know a foreign call, so that offer does not wait for the answer. */
 function getSuggestedMode({ mode, callsign }: StationQuery, status: LookupStatus): LookupMode | null {
   if (mode === 'US') return isUsCallsign(callsign) ? null : 'DX';
@@ -39,14 +45,15 @@ function getSuggestedMode({ mode, callsign }: StationQuery, status: LookupStatus
 
 function ProblemPanel({
   status,
-  mode,
+  query,
   lookup,
 }: {
   status: ProblemStatus;
-  mode: LookupMode;
+  query: StationQuery;
   lookup: StationLookup;
 }) {
-  const message = getProblemMessage(status, mode);
+  const message = getProblemMessage(status, query.mode);
+  const caveat = status === 'notFound' ? getNotFoundCaveat(query) : null;
   useAnnouncement(lookup.isFetching ? null : message);
   return (
     <Card style={[layout.wrappingRow, styles.panel]}>
@@ -54,14 +61,14 @@ function ProblemPanel({
         <Icon icon={STATUS_ICONS[status]} tone={status === 'unavailable' ? 'error' : 'warning'} />
         <View style={layout.shrink}>
           <AppText variant="heading">{message}</AppText>
-          {message === LOOKUP_MESSAGES.dxNotFound && (
+          {caveat !== null && (
             <AppText variant="small" tone="secondary">
-              It may still be licensed.
+              {caveat}
             </AppText>
           )}
         </View>
       </View>
-      <Button variant="plain" label="Retry" isBusy={lookup.isFetching} onPress={lookup.retryLookup} />
+      <Button variant="plain" label="Try again" isBusy={lookup.isFetching} onPress={lookup.retryLookup} />
     </Card>
   );
 }
@@ -79,7 +86,7 @@ export function LookupNotice({ query, lookup }: { query: StationQuery; lookup: S
       {status === 'loading' ? (
         <LoadingIndicator label="Looking up…" />
       ) : (
-        <ProblemPanel status={status} mode={query.mode} lookup={lookup} />
+        <ProblemPanel status={status} query={query} lookup={lookup} />
       )}
       {suggestedMode && (
         <AccentProvider mode={suggestedMode}>
@@ -99,5 +106,5 @@ export function LookupNotice({ query, lookup }: { query: StationQuery; lookup: S
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
-  message: { flexBasis: '68%', flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  message: { flexBasis: '60%', flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { isUsCallsign } from '@callsign-lookup/core';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { usePrefixInfo } from '../prefix/usePrefixInfo';
+import { useCountryTable } from '../prefix/useCountryTable';
 import { NearMisses } from '../search/NearMisses';
 import { EndedLicenseNotice } from '../vanity/EndedLicenseNotice';
 import { CallsignHeading } from './CallsignHeading';
@@ -11,6 +11,7 @@ import { LookupNotice } from './LookupNotice';
 import { getVisibleRecord } from './lookupResult';
 import { PathPanel } from './PathPanel';
 import { RecordCard } from './RecordCard';
+import { resolveStationPrefix } from './resolveStationPrefix';
 import { getDisplayedCallsign } from './stationCallsign';
 import { StationIdentity } from './StationIdentity';
 import { StationLocation } from './StationLocation';
@@ -29,11 +30,15 @@ export function StationDetail({ query }: { query: StationQuery }) {
   useLookupPersistence(query, result);
 
   const [typedGrid, setTypedGrid] = useState<string | null>(null);
-  const prefixInfo = usePrefixInfo(callsign);
+  const countryTable = useCountryTable();
+  const prefix = useMemo(
+    () => resolveStationPrefix(query, record, countryTable),
+    [query, record, countryTable],
+  );
   const { mode, baseCallsign, isAwayFromHome } = query;
   // An answer that confirms the cached position must not redraw the map and the cards.
   const stationPosition = useStructuralSharing(
-    locateStation({ isAwayFromHome, record, prefixInfo, typedGrid }),
+    locateStation({ isAwayFromHome, record, prefixInfo: prefix.info, typedGrid }),
   );
 
   // Content that a prompt answer would replace at once is not shown, because it would only flicker.
@@ -48,7 +53,10 @@ export function StationDetail({ query }: { query: StationQuery }) {
       {record && (
         <StationIdentity query={query} record={record} isStoredRecord={isStoredRecord && !isAnswerImminent} />
       )}
-      <StationLocation {...{ query, record, stationPosition, typedGrid }} onTypedGridChange={setTypedGrid} />
+      <StationLocation
+        {...{ query, record, prefix, stationPosition, typedGrid }}
+        onTypedGridChange={setTypedGrid}
+      />
       <PathPanel stationPosition={stationPosition} isProvisional={isAwaitingRecord} />
       {isLicenseMissing && isUsCallsign(baseCallsign) && <EndedLicenseNotice callsign={baseCallsign} />}
       {mode === 'US' && result.status === 'notFound' && <NearMisses callsign={baseCallsign} />}

@@ -10,15 +10,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
+import { joinDetails } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { GridField } from '../location/GridField';
 import { useCountryTable } from '../prefix/useCountryTable';
 import { describeLocation, describePositionSource } from './describeLocation';
+import type { StationPrefix } from './resolveStationPrefix';
 
 interface StationLocationProps {
   query: ParsedCallsign;
   record: StationRecord | null;
+  prefix: StationPrefix;
   stationPosition: StationPosition | null;
   typedGrid: string | null;
   onTypedGridChange: (grid: string | null) => void;
@@ -28,12 +31,13 @@ interface StationLocationProps {
 export const StationLocation = memo(function StationLocation({
   query,
   record,
+  prefix,
   stationPosition,
   typedGrid,
   onTypedGridChange,
 }: StationLocationProps) {
   const [isEditing, setIsEditing] = useState(false);
-  const { flag, title, details } = describeLocation(query, record, useCountryTable());
+  const { flag, title, details, isHome } = describeLocation(query, record, prefix.info, useCountryTable());
   const grid = stationPosition?.grid;
   const isPrecise = stationPosition?.precision === 'address' || stationPosition?.precision === 'grid';
   return (
@@ -42,15 +46,15 @@ export const StationLocation = memo(function StationLocation({
         <View accessible style={styles.description}>
           <AppText variant="heading">
             {flag !== '' && <AppText aria-hidden>{flag} </AppText>}
-            {title}
+            {isHome && typedGrid !== null ? `Home: ${title}` : title}
           </AppText>
           {details.length > 0 && (
             <AppText variant="small" tone="secondary">
-              {details.join(' · ')}
+              {joinDetails(details)}
             </AppText>
           )}
           <AppText variant="caption" tone={isPrecise ? 'muted' : 'warning'}>
-            {describePositionSource(stationPosition, typedGrid !== null)}
+            {describePositionSource(stationPosition, prefix.source, typedGrid !== null)}
           </AppText>
         </View>
         <Touchable

@@ -125,9 +125,9 @@ describe('a US record', () => {
   });
 
   test.each([
-    ['EM59es', 'SPRINGFIELD, IL 62701', /Centre of the listed gridEM59es$/],
-    ['', 'SPRINGFIELD, IL 62701-0001', /Approximate: ZIP code centreEM59$/],
-    ['JJ00aa', 'SPRINGFIELD, IL 62701', /Approximate: ZIP code centreEM59$/],
+    ['EM59es', 'SPRINGFIELD, IL 62701', /Center of the listed gridEM59es$/],
+    ['', 'SPRINGFIELD, IL 62701-0001', /Approximate: ZIP code centerEM59$/],
+    ['JJ00aa', 'SPRINGFIELD, IL 62701', /Approximate: ZIP code centerEM59$/],
     ['', 'APO, AE 09012', /Position unknown/],
     ['', '', /United States.*Estimate from the prefixGrid$/],
   ])('without coordinates is located by grid %j and address %j', async (gridsquare, line2, expectedText) => {
@@ -177,7 +177,7 @@ describe('a DX record', () => {
     expect(screen.getByTestId('station-location')).toHaveTextContent(/Estimate from the prefix/);
   });
 
-  test("from the server's old cache is labelled", async () => {
+  test("from the server's old cache is labeled", async () => {
     await openStation(
       { callsign: 'DL1XZZ' },
       { dx: createDxRecord({ fetchedAt: Date.parse('2027-01-02') }) },
@@ -188,7 +188,9 @@ describe('a DX record', () => {
 
 describe('a compound call', () => {
   test.each([
-    ['K9ZZQ/P', 'https://license.test/K9ZZQ/json', /United States.*Estimate from the prefixGrid$/],
+    ['K9ZZQ/P', 'https://license.test/K9ZZQ/json', /Illinois.*their home call areaGrid$/],
+    ['K9ZZQ/6', 'https://license.test/K9ZZQ/json', /California.*Estimate from the prefixGrid$/],
+    ['K9ZZQ/MM', 'https://license.test/K9ZZQ/json', /^Maritime mobile.*Position unknown/],
     ['KH6/K9ZZQ', 'https://license.test/K9ZZQ/json', /Hawaii.*CQ 31.*Estimate from the prefixGrid$/],
     ['LA/DL1XZZ', 'https://server.test/dx/LA%2FDL1XZZ', /Norway.*Estimate from the prefixGrid$/],
     ['DL1XZZ/MM', 'https://server.test/dx/DL1XZZ%2FMM', /^Maritime mobileNo DXCC entityPosition unknown/],
@@ -201,10 +203,27 @@ describe('a compound call', () => {
     expect(screen.getByText('Home grid')).toBeOnTheScreen();
   });
 
-  test('with a power suffix stays at home', async () => {
+  test.each([
+    ['STAMFORD, CT 06902', /New England/, /~0[78]\d° E/],
+    ['HILO, HI 96720', /Hawaii/, /~2[34]\d° SW/],
+  ])(
+    'with /P is estimated near its home in %s, not by its digit',
+    async (line2, expectedArea, expectedHeading) => {
+      const license = createLicenseServiceBody({ address: { line1: '12 ELM ST', line2 } });
+      await openStation({ callsign: 'K9ZZQ/P' }, { license }, createLocatedPlatform());
+      await screen.findByText(/^Holder of/);
+      expect(screen.getByTestId('station-location')).toHaveTextContent(expectedArea);
+      expect(screen.getByTestId('path-panel')).toHaveTextContent(expectedHeading);
+    },
+  );
+
+  test('with a power suffix stays at home until a grid is typed', async () => {
     await openStation({ callsign: 'K9ZZQ/QRP' }, { license: createLicenseServiceBody() });
     await screen.findByText('Holder of K9ZZQ');
     expect(screen.getByTestId('station-location')).toHaveTextContent(/SPRINGFIELD, IL.*EM59es/);
+    await pressButton(/^Grid/);
+    await submitGrid('Their grid', 'DM04');
+    expect(screen.getByTestId('station-location')).toHaveTextContent(/^Home: SPRINGFIELD, IL.*DM04/);
   });
 });
 
@@ -228,7 +247,7 @@ describe('a lookup without a record', () => {
       expect(platform.storage.listKeys().filter((key) => key.includes(callsign))).toEqual([]);
 
       Object.assign(responses, { license: createLicenseServiceBody(), dx: createDxRecord() });
-      await pressButton('Retry');
+      await pressButton('Try again');
       await screen.findByTestId('record-card');
       expect(screen.queryByText(message)).toBeNull();
     },
@@ -430,15 +449,15 @@ describe('the origin', () => {
     expect(screen.getByLabelText('My grid square')).toHaveDisplayValue('');
     await submitGrid('My grid square', ' fn 31 PR');
     expect(
-      within(screen.getByTestId('path-panel')).getByText('From My grid square FN31pr'),
+      within(screen.getByTestId('path-panel')).getByText('From the center of your grid FN31pr'),
     ).toBeOnTheScreen();
     expect(screen.queryByText(/You are in/)).toBeNull();
     expect(createDeviceStore(platform).settings.get('myGrid')).toBe('FN31pr');
   });
 
   test.each([
-    ['granted', 'True heading267° WDistance895 miFrom My grid square FN31prYou are in CN87uo'],
-    ['undetermined', 'True heading267° WDistance895 miFrom My grid square FN31pr'],
+    ['granted', 'True heading267° WDistance895 miFrom the center of your grid FN31prYou are in CN87uo'],
+    ['undetermined', 'True heading267° WDistance895 miFrom the center of your grid FN31pr'],
   ])('is "My grid square", without a prompt, when the permission is %s', async (permission, expectedText) => {
     const platform = createTestPlatform({ location: createTestLocation(SEATTLE, permission) });
     createDeviceStore(platform).settings.update({ myGrid: 'FN31pr' });

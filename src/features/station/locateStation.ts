@@ -20,7 +20,7 @@ function locateGrid(grid: string | null): StationPosition | null {
     : null;
 }
 
-/** Returns the most precise position that `record` gives: its coordinates, its grid, or its ZIP code's centre. */
+/** Returns the most precise position that `record` gives: its coordinates, its grid, or its ZIP code's center. */
 export function locateRecord(record: StationRecord): StationPosition | null {
   if (isDxRecord(record)) return locateGrid(record.grid);
   const { lat, lon } = record;
