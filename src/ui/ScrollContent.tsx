@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { spacing } from './tokens';
 /** Returns the props that give a `ScrollView` or `FlatList` the content column, clear of the home indicator. */
 export function useScrollProps() {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   return {
     keyboardShouldPersistTaps: 'handled',
     indicatorStyle: 'white',

@@ -20,14 +20,15 @@ export async function expectNoAccessibilityViolations(page: Page): Promise<void>
  */
 export async function applyLargeText(page: Page): Promise<void> {
   await page.evaluate((maxFontSize) => {
-    const selector = ':is([dir], [dir] span, input):not([data-scaled], [role=tablist] *, svg *)';
+    const selector = ':is([dir], [dir] span, input):not([role=tablist] *, svg *)';
     const measurements = [...document.body.querySelectorAll<HTMLElement>(selector)].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
     });
     for (const { element, fontSize, lineHeight } of measurements) {
+      if (fontSize.toFixed(1) === element.dataset.scaledFontSize) continue;
       const scale = Math.min(2, Math.max(1, maxFontSize / fontSize));
-      element.dataset.scaled = '';
+      element.dataset.scaledFontSize = (fontSize * scale).toFixed(1);
       element.style.fontSize = `${fontSize * scale}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
     }

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 export * from './accessibility';
 export * from './actions';
+export * from './layout';
 export { expect };
 
 /** Fails a test whose page throws an uncaught error or sends a request to another origin. */

@@ -1,0 +1,106 @@
+import { SAMPLE_CALLSIGNS } from '../../dev/fccArchive';
+import {
+  applyLargeText,
+  expect,
+  expectNoAccessibilityViolations,
+  getVisibleText,
+  listClippedTexts,
+  listUndersizedControls,
+  lookUpCallsign,
+  navigateBack,
+  openTab,
+  test,
+} from './support';
+
+/** 20 characters, with the sample's longest name. */
+const LONGEST_CALLSIGN = `VP2E/${SAMPLE_CALLSIGNS.longClubName}/QRPP/LGHT`;
+
+test.use({
+  viewport: { width: 320, height: 568 },
+  geolocation: { latitude: 34.05, longitude: -118.24 },
+  permissions: ['geolocation'],
+});
+
+test('every screen and dialog fits a 320×568 phone at 200% text', async ({ page }) => {
+  const pressButton = (name) => page.getByRole('button', { name }).click();
+  const selectOption = (name) => page.getByRole('radio', { name }).click();
+
+  async function expectValidLayout(expectedText) {
+    await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+    await applyLargeText(page);
+    expect.soft(await listClippedTexts(page), `clipped texts beside ${expectedText}`).toEqual([]);
+    expect.soft(await listUndersizedControls(page), `undersized controls beside ${expectedText}`).toEqual([]);
+  }
+
+  async function expectValidDialog(buttonName, expectedText) {
+    await pressButton(buttonName);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectValidLayout(expectedText);
+    await expectNoAccessibilityViolations(page);
+    await pressButton(/^Close$/);
+  }
+
+  await test.step('Home and the propagation guide', async () => {
+    await page.goto('/');
+    await page.getByRole('textbox', { name: 'Callsign' }).fill('W6LN');
+    await expectValidLayout('Suggestions');
+    await pressButton(/^Solar flux/);
+    await expectValidLayout('K index');
+    await navigateBack(page);
+  });
+
+  await test.step('Station Detail and the screens that it opens', async () => {
+    await lookUpCallsign(page, SAMPLE_CALLSIGNS.expired);
+    await expectValidLayout(/not renewed$/);
+    await navigateBack(page);
+    await lookUpCallsign(page, LONGEST_CALLSIGN);
+    await expectValidLayout('Sun and gray line');
+    await pressButton('Add to favorites');
+    await page.evaluate(() => {
+      window.alert = () => {
+        throw new Error('Share sheet unavailable');
+      };
+    });
+    await expectValidDialog('Share', 'Could not share');
+    for (const [buttonName, expectedText] of [
+      ['Open full-screen map', 'Azimuthal'],
+      ['Wire antenna', 'MUF now'],
+      ['Callsign history', '1 license'],
+    ]) {
+      await pressButton(buttonName);
+      await expectValidLayout(expectedText);
+      await navigateBack(page);
+    }
+    await navigateBack(page);
+    await expectValidLayout(LONGEST_CALLSIGN);
+  });
+
+  await test.step('Search', async () => {
+    await openTab(page, 'Search');
+    await expectValidDialog('State:', 'Connecticut (CT)');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Greater San Bernardino');
+    await page.keyboard.press('Enter');
+    await expectValidLayout('1 active license');
+    await selectOption('Vanity Check');
+    await expectValidDialog('Browse by format', 'Area 4');
+    for (const [input, expectedText] of [
+      [SAMPLE_CALLSIGNS.waitingPeriod, '1 license'],
+      ['W4S?', /^26 calls/],
+    ]) {
+      await page.getByRole('textbox', { name: 'Vanity call' }).fill(input);
+      await page.keyboard.press('Enter');
+      await expectValidLayout(expectedText);
+    }
+  });
+
+  await test.step('Favorites, History and Settings', async () => {
+    await openTab(page, 'Favorites');
+    await pressButton('Edit');
+    await expectValidLayout('Done');
+    await openTab(page, 'History');
+    await expectValidDialog('Clear all', 'Clear all history?');
+    await openTab(page, 'Settings');
+    await expectValidLayout(/^Remove Ads for/);
+    for (const title of ['Privacy policy', 'Copyright notices']) await expectValidDialog(title, title);
+  });
+});
