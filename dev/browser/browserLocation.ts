@@ -1,12 +1,12 @@
-import type { Position } from '@callsign-lookup/core';
-import type { LocationProvider } from '../../src/platform/Platform';
+import type { LocationProvider, PositionFix } from '../../src/platform/Platform';
 
 const POSITION_TIMEOUT_MS = 15_000;
 
-function getCurrentPosition(): Promise<Position> {
+function getCurrentPosition(): Promise<PositionFix> {
   return new Promise((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+      ({ coords }) =>
+        resolve({ lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy }),
       reject,
       { timeout: POSITION_TIMEOUT_MS },
     ),

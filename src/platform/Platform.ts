@@ -26,12 +26,17 @@ export interface NetworkStatus {
 
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
+export interface PositionFix extends Position {
+  /** The radius of uncertainty. It is some kilometers when the user grants only an approximate location. */
+  accuracyMeters: number;
+}
+
 export interface LocationProvider {
   /** Reads the permission without showing a prompt. */
   getPermission: () => Promise<LocationPermission>;
   requestPermission: () => Promise<'granted' | 'denied'>;
   /** Rejects when no position fix is available. */
-  getCurrentPosition: () => Promise<Position>;
+  getCurrentPosition: () => Promise<PositionFix>;
   openSystemSettings: () => Promise<void>;
 }
 

@@ -20,7 +20,9 @@ export function createTestLocation(
       return Promise.resolve(permission);
     }),
     getCurrentPosition: () =>
-      position ? Promise.resolve(position) : Promise.reject(new Error('no position fix')),
+      position
+        ? Promise.resolve({ accuracyMeters: 10, ...position })
+        : Promise.reject(new Error('no position fix')),
     openSystemSettings: jest.fn(() => Promise.resolve()),
   } satisfies LocationProvider;
 }

@@ -29,7 +29,12 @@ export function OriginSummary({ origin }: { origin: Origin }) {
           From this phone
         </AppText>
       )}
-      {deviceOrigin && <GridPhrase phrase="You are in" grid={deviceOrigin.grid} />}
+      {deviceOrigin && (
+        <GridPhrase
+          phrase={deviceOrigin.grid.length < 6 ? 'You are in or near' : 'You are in'}
+          grid={deviceOrigin.grid}
+        />
+      )}
     </View>
   );
 }

@@ -1,14 +1,16 @@
-import { MINUTE_MS, type Position } from '@callsign-lookup/core';
-import type { Clock, LocationProvider } from '../../platform/Platform';
+import { MINUTE_MS } from '@callsign-lookup/core';
+import type { Clock, LocationProvider, PositionFix } from '../../platform/Platform';
 
 /** An older fix is discarded, because a mobile operator can be in another grid square by then. */
 const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
 /** About 10 m. A smaller change is receiver noise, and does not justify recomputing every path. */
 const MIN_MOVEMENT_DEGREES = 0.0001;
+/** A subsquare is 4.6 km from south to north, so a less accurate fix often lies in a neighboring one. */
+const MAX_PRECISE_FIX_RADIUS_METERS = 500;
 
 export type DeviceLocation =
   | { status: 'locating' | 'undetermined' | 'denied' | 'unavailable' }
-  | { status: 'located'; position: Position };
+  | { status: 'located'; position: PositionFix };
 
 export interface DeviceLocationStore {
   getSnapshot: () => DeviceLocation;
@@ -17,8 +19,15 @@ export interface DeviceLocationStore {
   refreshLocation: (options: { canPrompt: boolean }) => Promise<void>;
 }
 
-function hasMoved(from: Position, to: Position): boolean {
-  return Math.hypot(to.lat - from.lat, to.lon - from.lon) >= MIN_MOVEMENT_DEGREES;
+export function isApproximateFix({ accuracyMeters }: PositionFix): boolean {
+  return accuracyMeters > MAX_PRECISE_FIX_RADIUS_METERS;
+}
+
+function hasFixChanged(from: PositionFix, to: PositionFix): boolean {
+  return (
+    isApproximateFix(from) !== isApproximateFix(to) ||
+    Math.hypot(to.lat - from.lat, to.lon - from.lon) >= MIN_MOVEMENT_DEGREES
+  );
 }
 
 /** The only holder of the device position. The position stays in this closure: it is never stored or sent. */
@@ -59,7 +68,7 @@ export function createDeviceLocationStore(provider: LocationProvider, clock: Clo
       if (snapshot.status !== 'located') publishSnapshot({ status: 'locating' });
       const position = await provider.getCurrentPosition();
       fixTime = clock.now();
-      if (snapshot.status !== 'located' || hasMoved(snapshot.position, position))
+      if (snapshot.status !== 'located' || hasFixChanged(snapshot.position, position))
         publishSnapshot({ status: 'located', position });
     } catch {
       if (snapshot.status !== 'located') publishSnapshot({ status: 'unavailable' });

@@ -1,11 +1,13 @@
 import { decodeLocator, encodeLocator, type Position } from '@callsign-lookup/core';
 import { useMemo } from 'react';
 import { useSetting } from '../../store/hooks';
+import { isApproximateFix } from './createDeviceLocationStore';
 import { useDeviceLocation } from './DeviceLocationContext';
 
 /** The start of every path. No part of it may be stored, sent, logged, shared or put in route parameters. */
 export interface Origin {
   position: Position;
+  /** Has four characters instead of six when the device's position is approximate. */
   grid: string;
   source: 'device' | 'myGrid';
 }
@@ -14,7 +16,15 @@ export interface Origin {
 export function useDeviceOrigin(): Origin | null {
   const location = useDeviceLocation();
   const position = location.status === 'located' ? location.position : null;
-  return useMemo(() => position && { position, grid: encodeLocator(position), source: 'device' }, [position]);
+  return useMemo(
+    () =>
+      position && {
+        position,
+        grid: encodeLocator(position, isApproximateFix(position) ? 4 : 6),
+        source: 'device',
+      },
+    [position],
+  );
 }
 
 /** "My grid square" has priority, because the antenna of a remote station is not where the device is. */

@@ -427,6 +427,13 @@ describe('the origin', () => {
     );
   });
 
+  test('has no subsquare when the position is approximate', async () => {
+    await openSample(
+      createTestPlatform({ location: createTestLocation({ ...SEATTLE, accuracyMeters: 3_000 }) }),
+    );
+    expect(await screen.findByText('You are in or near CN87')).toBeOnTheScreen();
+  });
+
   test('appears after the permission is granted in the system settings', async () => {
     const location = createTestLocation(SEATTLE, 'denied');
     await openSample(createTestPlatform({ location }));

@@ -1,4 +1,3 @@
-import type { Position } from '@callsign-lookup/core';
 import Geolocation, { type GeolocationOptions } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import {
@@ -8,15 +7,16 @@ import {
   requestMultiple,
   type Permission,
 } from 'react-native-permissions';
-import type { LocationProvider } from '../Platform';
+import type { LocationProvider, PositionFix } from '../Platform';
 
 const NETWORK_FIX_OPTIONS = { enableHighAccuracy: false, timeout: 5_000, maximumAge: 60_000 };
 const SATELLITE_FIX_OPTIONS = { enableHighAccuracy: true, timeout: 30_000, maximumAge: 60_000 };
 
-function requestFix(options: GeolocationOptions): Promise<Position> {
+function requestFix(options: GeolocationOptions): Promise<PositionFix> {
   return new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+      ({ coords }) =>
+        resolve({ lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy }),
       ({ code, message }) => reject(new Error(`getCurrentPosition failed with code ${code}: ${message}`)),
       options,
     );

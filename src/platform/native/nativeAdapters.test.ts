@@ -186,9 +186,11 @@ describe('createNativeLocationProvider', () => {
   test('falls back to a satellite fix, and rejects when that fails too', async () => {
     const { getCurrentPosition } = createNativeLocationProvider();
     Geolocation.getCurrentPosition.mockImplementation((onFix, onError, { enableHighAccuracy }) =>
-      enableHighAccuracy ? onFix({ coords: { latitude: 41.7, longitude: -72.7 } }) : onError({ code: 3 }),
+      enableHighAccuracy
+        ? onFix({ coords: { latitude: 41.7, longitude: -72.7, accuracy: 8 } })
+        : onError({ code: 3 }),
     );
-    expect(await getCurrentPosition()).toEqual({ lat: 41.7, lon: -72.7 });
+    expect(await getCurrentPosition()).toEqual({ lat: 41.7, lon: -72.7, accuracyMeters: 8 });
 
     Geolocation.getCurrentPosition.mockImplementation((_, onError) => onError({ code: 2 }));
     await expect(getCurrentPosition()).rejects.toThrow('code 2');
