@@ -3,4 +3,4 @@ export { CONTINENT_NAMES, countryTableDataSchema, type CountryTableData } from '
 export { parseCountryFile, parseCountryFileIncrementally } from './parseCountryFile';
 export type { PrefixInfo } from './PrefixInfo';
 export { resolvePartialCallsign, resolvePrefix } from './resolvePrefix';
-export { findStatePrefix } from './usCallAreas';
+export { findStatePrefix, US_CALL_AREA_STATES } from './usCallAreas';

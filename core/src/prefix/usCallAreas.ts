@@ -1,7 +1,7 @@
 import { US_MAINLAND_PREFIX } from '../callsign/callsignGrammar';
 
 /** The states of each mainland call area. The index is the area's digit. */
-const US_CALL_AREA_STATES: readonly (readonly string[])[] = [
+export const US_CALL_AREA_STATES: readonly (readonly string[])[] = [
   ['CO', 'IA', 'KS', 'MN', 'MO', 'ND', 'NE', 'SD'],
   ['CT', 'MA', 'ME', 'NH', 'RI', 'VT'],
   ['NJ', 'NY'],

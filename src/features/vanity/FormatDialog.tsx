@@ -1,3 +1,4 @@
+import { US_CALL_AREA_STATES } from '@callsign-lookup/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
@@ -13,18 +14,10 @@ const FORMAT_OPTIONS = ['1×2', '2×1', '2×2', '1×3', '2×3'].map((format) => 
   accessibleLabel: spellFormat(format),
 }));
 
-const CONTIGUOUS_AREAS = [
-  { title: 'Area 1', subtitle: 'CT, MA, ME, NH, RI, VT' },
-  { title: 'Area 2', subtitle: 'NJ, NY' },
-  { title: 'Area 3', subtitle: 'DC, DE, MD, PA' },
-  { title: 'Area 4', subtitle: 'AL, FL, GA, KY, NC, SC, TN, VA' },
-  { title: 'Area 5', subtitle: 'AR, LA, MS, NM, OK, TX' },
-  { title: 'Area 6', subtitle: 'CA' },
-  { title: 'Area 7', subtitle: 'AZ, ID, MT, NV, OR, UT, WA, WY' },
-  { title: 'Area 8', subtitle: 'MI, OH, WV' },
-  { title: 'Area 9', subtitle: 'IL, IN, WI' },
-  { title: 'Area 0', subtitle: 'CO, IA, KS, MN, MO, ND, NE, SD' },
-];
+const CONTIGUOUS_AREAS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 0].map((digit) => ({
+  title: `Area ${digit}`,
+  subtitle: US_CALL_AREA_STATES[digit]!.join(', '),
+}));
 
 /** These have only two-letter prefixes. */
 const OUTLYING_AREAS = [

@@ -12,7 +12,7 @@ const EXAMPLES = [
   {
     input: 'W?ABC',
     spokenInput: 'W question mark A B C',
-    explanation: 'Every call that fits. A ? is any one character, and a * is any number of them.',
+    explanation: 'Every call that fits. Use ? for one character, * for several.',
   },
   {
     input: '1×2 in area 4',

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { useScrollProps } from '../../ui/ScrollContent';
 import { spacing } from '../../ui/tokens';
+import { useScrollPastForm } from '../../ui/useScrollPastForm';
 import { CallsignReport } from './CallsignReport';
 import type { VanityInput } from './parseVanityInput';
 import { PatternFilterBar } from './PatternFilterBar';
@@ -24,6 +25,11 @@ export function VanityPanel() {
   const pages = search.data?.pages ?? [];
   const today = useFccDate();
   const scrollProps = useScrollProps();
+  const results = pages.flatMap((page) => page.results);
+  const { listProps, handleFormLayout } = useScrollPastForm<(typeof results)[number]>(
+    input?.kind === 'invalid' ? null : input,
+    search.isLoading,
+  );
 
   function handleInput(nextInput: VanityInput | null) {
     setInput(nextInput);
@@ -33,14 +39,15 @@ export function VanityPanel() {
   return (
     <FlatList
       {...scrollProps}
-      data={pages.flatMap(({ results }) => results)}
+      {...listProps}
+      data={results}
       keyExtractor={({ callsign }) => callsign}
       renderItem={({ item }) => <PatternRow result={item} today={today} />}
-      // On Android, clipping detaches the header, and its text field loses the focus.
-      removeClippedSubviews={false}
       ListHeaderComponent={
         <View style={layout.stack}>
-          <VanityForm invalidInput={input?.kind === 'invalid' ? input : null} onInput={handleInput} />
+          <View onLayout={handleFormLayout}>
+            <VanityForm invalidInput={input?.kind === 'invalid' ? input : null} onInput={handleInput} />
+          </View>
           {(input === null || input.kind === 'invalid') && <VanityGuide />}
           {input?.kind === 'callsign' && <CallsignReport key={submissionId} callsign={input.callsign} />}
           {pattern !== null && <PatternFilterBar filters={filters} onChange={setFilters} />}
