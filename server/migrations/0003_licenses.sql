@@ -14,7 +14,7 @@ CREATE TABLE fcc_ingests (
 CREATE INDEX fcc_ingests_dataset ON fcc_ingests (dataset, id);
 
 -- Every amateur license, ended ones included. id is the FCC's unique_system_identifier. status, oper_class and
--- applicant_type hold the FCC's codes. Absent text is the empty string.
+-- applicant_type hold the FCC's codes. Absent text is NULL where that is allowed, else the empty string.
 CREATE TABLE licenses (
   id integer NOT NULL,
   grant_date date,
@@ -23,7 +23,7 @@ CREATE TABLE licenses (
   last_action_date date,
   status text COLLATE "C" NOT NULL,
   callsign text COLLATE "C" NOT NULL,
-  previous_callsign text COLLATE "C" NOT NULL,
+  previous_callsign text COLLATE "C",
   oper_class text COLLATE "C" NOT NULL,
   state text COLLATE "C" NOT NULL,
   zip text COLLATE "C" NOT NULL,
@@ -33,16 +33,16 @@ CREATE TABLE licenses (
   name text NOT NULL,
   applicant_type text NOT NULL,
   street text NOT NULL,
-  po_box text NOT NULL,
-  attention_line text NOT NULL,
+  po_box text,
+  attention_line text,
   frn text NOT NULL,
-  trustee_callsign text NOT NULL,
-  trustee_name text NOT NULL
+  trustee_callsign text,
+  trustee_name text
 );
 CREATE UNIQUE INDEX licenses_id ON licenses (id);
 CREATE INDEX licenses_callsign ON licenses (callsign text_pattern_ops)
   INCLUDE (status, id, grant_date, expiry_date, cancellation_date, last_action_date);
-CREATE INDEX licenses_previous_callsign ON licenses (previous_callsign) WHERE previous_callsign <> '';
+CREATE INDEX licenses_previous_callsign ON licenses (previous_callsign) WHERE previous_callsign IS NOT NULL;
 
 -- A search without a name reads one of these in order, and visits the table only for the page that it returns.
 -- A concatenated key is nearly unique in its first eight bytes, which PostgreSQL sorts up to three times faster.

@@ -72,10 +72,13 @@ function encodeJoinColumns(encoder: CopyEncoder, { columns, trustees }: LicenseJ
   encoder.writeInteger(columns.lastActionDate.get(rowIndex));
   columns.status.writeText(rowIndex, encoder);
   columns.callsign.writeText(rowIndex, encoder);
-  columns.previousCallsign.writeText(rowIndex, encoder);
+  if (columns.previousCallsign.isEmpty(rowIndex)) encoder.writeNull();
+  else columns.previousCallsign.writeText(rowIndex, encoder);
   const trustee = columns.hasTrustee[rowIndex] ? trustees.get(rowIndex) : undefined;
-  encoder.writeText(trustee?.callsign ?? '');
-  encoder.writeText(trustee?.name ?? '');
+  if (trustee?.callsign) encoder.writeText(trustee.callsign);
+  else encoder.writeNull();
+  if (trustee?.name) encoder.writeText(trustee.name);
+  else encoder.writeNull();
 }
 
 function encodeEntityColumns(encoder: CopyEncoder, entity: FccRecord): void {
@@ -83,8 +86,10 @@ function encodeEntityColumns(encoder: CopyEncoder, entity: FccRecord): void {
   else entity.writeText(EN.entityName, encoder);
   entity.writeText(EN.applicantType, encoder);
   entity.writeText(EN.street, encoder);
-  entity.writeText(EN.poBox, encoder);
-  entity.writeText(EN.attentionLine, encoder);
+  if (entity.isEmpty(EN.poBox)) encoder.writeNull();
+  else entity.writeText(EN.poBox, encoder);
+  if (entity.isEmpty(EN.attentionLine)) encoder.writeNull();
+  else entity.writeText(EN.attentionLine, encoder);
   entity.writeText(EN.city, encoder);
   entity.writeText(EN.frn, encoder);
 }

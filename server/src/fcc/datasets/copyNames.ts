@@ -20,8 +20,8 @@ async function encodeInThread<Result>(
     execArgv: ['--require', require.resolve('tsx/cjs')],
     resourceLimits: { maxYoungGenerationSizeMb: 3 },
   });
-  const messages = on(worker, 'message') as AsyncIterator<[Uint8Array], never>;
-  const forwardRows = async () => sendRows((await messages.next()).value[0]);
+  const messages = on(worker, 'message') as AsyncIterator<Uint8Array[], never>;
+  const forwardRows = async () => sendRows((await messages.next()).value[0]!);
   let pendingCount = 0;
   try {
     const result = await writeBatches(async (batch) => {

@@ -26,6 +26,11 @@ export class CopyEncoder implements TextSink {
     this.length += value === null ? 4 : 8;
   }
 
+  /** PostgreSQL reads a NULL faster than an empty text. */
+  writeNull(): void {
+    this.writeInteger(null);
+  }
+
   writeText(text: string): void {
     this.reserveBytes(4 + MAX_BYTES_PER_CODE_UNIT * text.length);
     const { buffer } = this;

@@ -6,6 +6,8 @@ import { runStagingTransaction, STAGING_SCHEMA } from './stagingSchema';
 /** The signature, the flags and the length of the header extension. */
 const HEADER = Buffer.from('PGCOPY\n\xff\r\n\0\0\0\0\0\0\0\0\0', 'latin1');
 const TRAILER = Buffer.from([0xff, 0xff]);
+/** Lets the parser continue while PostgreSQL waits for a WAL flush. */
+const BUFFER_BYTES = 2 ** 22;
 
 /** Resolves when the receiver accepts more. */
 export type SendBytes = (bytes: Uint8Array) => Promise<void>;
@@ -21,7 +23,9 @@ export function copyIntoStaging<Result>(
     // FREEZE enables index-only scans without a VACUUM. It requires a TRUNCATE in the same transaction.
     await client.query(`TRUNCATE ${STAGING_SCHEMA}.${table}`);
     const stream = client.query(
-      copyFrom(`COPY ${STAGING_SCHEMA}.${table} (${columns.join(', ')}) FROM STDIN (FORMAT binary, FREEZE)`),
+      copyFrom(`COPY ${STAGING_SCHEMA}.${table} (${columns.join(', ')}) FROM STDIN (FORMAT binary, FREEZE)`, {
+        highWaterMark: BUFFER_BYTES,
+      }),
     );
     // pg-copy-streams emits `error` without destroying the stream, possibly between two writes.
     let failure: Error | undefined;

@@ -6,12 +6,12 @@ const CONNECTION_COUNT = 4;
 const BUILD_SETTINGS =
   "SET LOCAL maintenance_work_mem = '96MB'; SET LOCAL work_mem = '128MB'; SET LOCAL jit = off";
 
-/** The migrations are the only definition of the indexes: this reads them back from the served tables. */
+/** Reads the migrations' indexes back from the served tables. Those with more columns take longer and are first. */
 async function listIndexStatements({ lockClient }: IngestSession, tables: string[]): Promise<string[]> {
   const { rows } = await lockClient.query<{ statement: string }>(
     `SELECT replace(indexdef, format(' ON %I.', schemaname), ' ON ${STAGING_SCHEMA}.') AS statement
      FROM pg_indexes WHERE schemaname = current_schema() AND tablename = ANY($1)
-     ORDER BY array_position($1, tablename), length(indexdef) DESC`,
+     ORDER BY array_position($1, tablename), cardinality(string_to_array(indexdef, ',')) DESC`,
     [tables],
   );
   return rows.map(({ statement }) => statement);
