@@ -11,8 +11,14 @@ const ACTIVATION_DISTANCE = 12;
 const DELETION_DISTANCE = 110;
 const SETTLE_DURATION_MS = 160;
 
+interface SwipeToDeleteProps {
+  onDelete: () => void;
+  /** The row must be disabled while `isSwiping`, or a mouse's release at the end of a swipe is also a press. */
+  children: (isSwiping: boolean) => ReactNode;
+}
+
 /** Calls `onDelete` after a swipe to the left. The caller supplies an equivalent that needs no gesture. */
-export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }) {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -42,11 +48,8 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
             <Icon icon={Trash} tone="onAccent" />
           </View>
         )}
-        {/* Without pointer events, the release that ends a swipe is not also a press on the row. */}
-        <Animated.View
-          style={[styles.content, { transform: [{ translateX }] }, isSwiping && styles.swipingContent]}
-        >
-          {children}
+        <Animated.View style={[styles.content, { transform: [{ translateX }] }]}>
+          {children(isSwiping)}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -57,5 +60,4 @@ const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
   underlay: { justifyContent: 'flex-end', paddingHorizontal: spacing.md, backgroundColor: colors.error },
   content: { backgroundColor: colors.background },
-  swipingContent: { pointerEvents: 'none' },
 });

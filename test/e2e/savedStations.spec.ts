@@ -15,6 +15,7 @@ async function swipeLeft(page, row, distance) {
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 8 });
+  await expect(getVisibleText(page, 'Delete')).toBeVisible();
   await page.mouse.up();
 }
 

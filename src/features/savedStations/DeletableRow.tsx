@@ -29,22 +29,25 @@ function UnmemoizedDeletableRow<Item extends StationKey>({
   const deleteItem = () => onDelete(item);
   return (
     <SwipeToDelete onDelete={deleteItem}>
-      <View style={layout.row}>
-        <Row
-          item={item}
-          style={layout.fill}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteItem()}
-        />
-        {isEditing && (
-          <IconButton
-            icon={Trash}
-            tone="error"
-            label={`Delete ${spellCallsign(item.callsign)}`}
-            onPress={deleteItem}
+      {(isSwiping) => (
+        <View style={layout.row}>
+          <Row
+            item={item}
+            disabled={isSwiping}
+            style={layout.fill}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteItem()}
           />
-        )}
-      </View>
+          {isEditing && (
+            <IconButton
+              icon={Trash}
+              tone="error"
+              label={`Delete ${spellCallsign(item.callsign)}`}
+              onPress={deleteItem}
+            />
+          )}
+        </View>
+      )}
     </SwipeToDelete>
   );
 }
