@@ -1,15 +1,15 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { getMaxFontSizeMultiplier, typography } from './tokens';
-import { useToneColor, type Tone } from './tone';
+import { useToneStyle, type Tone } from './tone';
 
 export type AppTextProps = TextProps & { variant?: keyof typeof typography; tone?: Tone };
 
 export function AppText({ variant = 'body', tone = 'primary', style, ...props }: AppTextProps) {
-  const color = useToneColor(tone);
+  const toneStyle = useToneStyle(tone);
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontSizeMultiplier(typography[variant].fontSize)}
-      style={[styles[variant], { color }, style]}
+      style={[styles[variant], toneStyle, style]}
       {...props}
     />
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { CallsignText } from './CallsignText';
 import { layout } from './layout';
-import { accentColors, spacing } from './tokens';
+import { spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type StationRowProps = Omit<TouchableProps, 'children'> & {
@@ -33,7 +33,7 @@ export function StationRow({
   return (
     <Touchable style={[layout.bottomBorder, styles.row, style]} {...props}>
       <View style={[layout.wrappingRow, layout.spaceBetween]}>
-        <CallsignText callsign={callsign} style={[layout.shrink, { color: accentColors[mode] }]} />
+        <CallsignText callsign={callsign} tone={mode} style={layout.shrink} />
         {Boolean(detail) && (
           <AppText variant="monoSmall" tone="muted" style={layout.shrink}>
             {detail}

@@ -57,6 +57,7 @@ describe('callsign field', () => {
       name: 'Station',
       params: { callsign: 'K0ABC/P', mode: 'US' },
     });
+    await advanceTime(20);
     act(() => navigation.goBack());
     expect(getField()).toHaveDisplayValue('');
   });

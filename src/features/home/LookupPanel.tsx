@@ -8,6 +8,7 @@ import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDeviceStore, useSetting } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
+import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 import { BORDER_RADIUS, colors, spacing } from '../../ui/tokens';
 import { AccentProvider } from '../../ui/tone';
 import { useAppNavigation } from '../routes';
@@ -47,9 +48,11 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
 
   const lookUpCallsign = useCallback(
     (callsign: string) => {
-      Keyboard.dismiss();
-      changeText('');
       navigation.navigate('Station', { callsign, mode: settings.get('lastVfo') });
+      scheduleAfterPaint(() => {
+        Keyboard.dismiss();
+        changeText('');
+      });
     },
     [changeText, navigation, settings],
   );

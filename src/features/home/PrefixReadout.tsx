@@ -9,13 +9,16 @@ import { useCountryTable } from '../prefix/useCountryTable';
 import { describeTypedCallsign } from './describeTypedCallsign';
 import { useDebouncedValue } from './useDebouncedValue';
 
-/** Rendered invisibly without an answer, so that the first keystroke finds the views and the emoji font loaded. */
-const PLACEHOLDER = { flag: '🇺🇳', title: '-', details: ['-'], caption: '-' };
+/** Its answer renders invisibly until there is another, so the first keystroke finds the data, views and fonts loaded. */
+const PLACEHOLDER_PREFIX = 'K';
 
 /** The entity, continent and zones of the text being typed, or `fallback` while its prefix says nothing. */
 export function PrefixReadout({ text, fallback }: { text: string; fallback: ReactNode }) {
-  const description = describeTypedCallsign(text, resolvePartialCallsign(text, useCountryTable()));
-  const { flag, title, details, caption } = description ?? PLACEHOLDER;
+  const countryTable = useCountryTable();
+  const describePrefix = (prefix: string) =>
+    describeTypedCallsign(prefix, resolvePartialCallsign(prefix, countryTable));
+  const description = describePrefix(text);
+  const { flag, title, details = [], caption } = description ?? describePrefix(PLACEHOLDER_PREFIX) ?? {};
   const accessibleLabel = [title, ...details, caption].filter(Boolean).join(', ');
   useAnnouncement(useDebouncedValue(description && accessibleLabel));
   const answerProps = description

@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
+  memo,
   useCallback,
   useDeferredValue,
   useMemo,
@@ -26,6 +27,7 @@ const MIN_FILTERABLE_ITEM_COUNT = 8;
 
 interface SavedStationListProps<Item> {
   title: string;
+  /** A deferred value, so that a change made on another screen does not wait for this list to render. */
   items: readonly Item[];
   collection: UndoableCollection<Item>;
   Row: ComponentType<SavedStationRowProps<Item>>;
@@ -36,7 +38,7 @@ interface SavedStationListProps<Item> {
 }
 
 /** The screen that Favorites and History share: a virtualized list with a filter, deletion and undo. */
-export function SavedStationList<Item extends StationKey & { id: string }>({
+function UnmemoizedSavedStationList<Item extends StationKey & { id: string }>({
   title,
   items,
   collection,
@@ -100,7 +102,9 @@ export function SavedStationList<Item extends StationKey & { id: string }>({
         {...scrollProps}
         data={visibleItems}
         renderItem={renderItem}
-        windowSize={5}
+        windowSize={3}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={16}
         ListEmptyComponent={
           hasItems ? (
             <EmptyState
@@ -119,5 +123,7 @@ export function SavedStationList<Item extends StationKey & { id: string }>({
     </TabScreen>
   );
 }
+
+export const SavedStationList = memo(UnmemoizedSavedStationList) as typeof UnmemoizedSavedStationList;
 
 const styles = StyleSheet.create({ filter: { paddingBottom: spacing.xs } });

@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useDeviceStore } from '../../store/hooks';
 import { getVisibleRecord, type LookupResult } from './lookupResult';
-import { scheduleAfterPaint } from './scheduleAfterPaint';
+import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 import { getLookupCallsign, type StationQuery } from './stationQuery';
 
 /** Writes the cache, the favorite's snapshot and the history entry. A failure without a record writes nothing. */

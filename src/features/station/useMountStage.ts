@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
-import { scheduleAfterPaint } from './scheduleAfterPaint';
+import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 
 /**
  * Counts from 0 to `lastStage` while `isEnabled`, at most one step per painted frame. Each step is a transition,

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { typography } from '../../ui/tokens';
 import { useAppNavigation } from '../routes';
-import { scheduleAfterPaint } from './scheduleAfterPaint';
+import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 import { StationActions } from './StationActions';
 import { getDisplayedCallsign } from './stationCallsign';
 import type { StationQuery } from './stationQuery';
