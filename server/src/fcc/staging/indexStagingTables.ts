@@ -2,9 +2,16 @@ import type { IngestSession } from '../runIngestSession';
 import { runStagingTransaction, STAGING_SCHEMA } from './stagingSchema';
 
 const CONNECTION_COUNT = 4;
-/** 96 MB is the least that allows two parallel workers for an index. More memory does not sort faster. */
-const BUILD_SETTINGS =
-  "SET LOCAL maintenance_work_mem = '96MB'; SET LOCAL work_mem = '128MB'; SET LOCAL jit = off";
+/** The connections already occupy the cores, so parallel workers only add overhead. More memory does not sort faster. */
+const BUILD_SETTINGS = [
+  "maintenance_work_mem = '16MB'",
+  "work_mem = '128MB'",
+  'max_parallel_maintenance_workers = 0',
+  'max_parallel_workers_per_gather = 0',
+  'jit = off',
+]
+  .map((setting) => `SET LOCAL ${setting}`)
+  .join('; ');
 
 /** Reads the migrations' indexes back from the served tables. Those with more columns take longer and are first. */
 async function listIndexStatements({ lockClient }: IngestSession, tables: string[]): Promise<string[]> {
