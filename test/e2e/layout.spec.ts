@@ -104,3 +104,14 @@ test('every screen and dialog fits a 320×568 phone at 200% text', async ({ page
     for (const title of ['Privacy policy', 'Copyright notices']) await expectValidDialog(title, title);
   });
 });
+
+test("Station Detail's first screenful has the name, location and bearing at 200% text", async ({ page }) => {
+  await page.goto(`/station/${SAMPLE_CALLSIGNS.person}`);
+  await expect(getVisibleText(page, '068° E')).toBeVisible();
+  await applyLargeText(page);
+  await expect(page.getByRole('heading', { name: '068° E' })).toBeInViewport({ ratio: 1 });
+  for (const text of ['PAT SAMPLE', 'SPRINGFIELD, IL'])
+    await expect(getVisibleText(page, text)).toBeInViewport({ ratio: 1 });
+  // The browser stores the title in its history.
+  expect(await page.title()).toBe('VFO A (US)');
+});

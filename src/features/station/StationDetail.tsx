@@ -1,5 +1,7 @@
 import { isUsCallsign } from '@callsign-lookup/core';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useCountryTable } from '../prefix/useCountryTable';
 import { NearMisses } from '../search/NearMisses';
@@ -17,6 +19,7 @@ import { StationIdentity } from './StationIdentity';
 import { StationLocation } from './StationLocation';
 import type { StationQuery } from './stationQuery';
 import { useLookupPersistence } from './useLookupPersistence';
+import { useOffscreenBearing } from './useOffscreenBearing';
 import { useStationHeader } from './useStationHeader';
 import { useStationLookup } from './useStationLookup';
 import { useStructuralSharing } from './useStructuralSharing';
@@ -26,7 +29,6 @@ export function StationDetail({ query }: { query: StationQuery }) {
   const { result } = lookup;
   const record = getVisibleRecord(result);
   const callsign = getDisplayedCallsign(query, record);
-  const scrollProps = useStationHeader(query, record);
   useLookupPersistence(query, result);
 
   const [typedGrid, setTypedGrid] = useState<string | null>(null);
@@ -40,6 +42,8 @@ export function StationDetail({ query }: { query: StationQuery }) {
   const stationPosition = useStructuralSharing(
     locateStation({ isAwayFromHome, record, prefixInfo: prefix.info, typedGrid }),
   );
+  const { offscreenBearing, recordHeight } = useOffscreenBearing(stationPosition);
+  const scrollProps = useStationHeader(query, record, offscreenBearing);
 
   // Content that a prompt answer would replace at once is not shown, because it would only flicker.
   const isAnswerImminent = result.status === 'loading' && !lookup.isSlow;
@@ -47,16 +51,22 @@ export function StationDetail({ query }: { query: StationQuery }) {
   const isAwaitingRecord = result.status === 'loading' && !record;
   const isLicenseMissing = mode === 'US' && (result.status === 'notFound' || (!record && !isAwaitingRecord));
   return (
-    <ScrollContent {...scrollProps}>
-      <CallsignHeading callsign={callsign} />
-      <LookupNotice query={query} lookup={lookup} />
-      {record && (
-        <StationIdentity query={query} record={record} isStoredRecord={isStoredRecord && !isAnswerImminent} />
-      )}
-      <StationLocation
-        {...{ query, record, prefix, stationPosition, typedGrid }}
-        onTypedGridChange={setTypedGrid}
-      />
+    <ScrollContent {...scrollProps} onLayout={(event) => recordHeight('viewport', event)}>
+      <View style={layout.stack} onLayout={(event) => recordHeight('summary', event)}>
+        <CallsignHeading callsign={callsign} />
+        <LookupNotice query={query} lookup={lookup} />
+        {record && (
+          <StationIdentity
+            query={query}
+            record={record}
+            isStoredRecord={isStoredRecord && !isAnswerImminent}
+          />
+        )}
+        <StationLocation
+          {...{ query, record, prefix, stationPosition, typedGrid }}
+          onTypedGridChange={setTypedGrid}
+        />
+      </View>
       <PathPanel stationPosition={stationPosition} isProvisional={isAwaitingRecord} />
       {isLicenseMissing && isUsCallsign(baseCallsign) && <EndedLicenseNotice callsign={baseCallsign} />}
       {mode === 'US' && result.status === 'notFound' && <NearMisses callsign={baseCallsign} />}

@@ -13,14 +13,18 @@ const MAX_TITLE_LENGTH = 12;
 
 /**
  * Puts the star and share actions in the navigator's header, and the callsign too once it has scrolled out of view.
- * Returns the props for the scroll view.
+ * Until then `offscreenBearing` replaces the title. Returns the props for the scroll view.
  */
-export function useStationHeader(query: StationQuery, record: StationRecord | null): ScrollViewProps {
+export function useStationHeader(
+  query: StationQuery,
+  record: StationRecord | null,
+  offscreenBearing: string | undefined,
+): ScrollViewProps {
   const navigation = useAppNavigation();
   const [isCallsignHidden, setIsCallsignHidden] = useState(false);
   const callsign =
     query.callsign.length > MAX_TITLE_LENGTH ? query.baseCallsign : getDisplayedCallsign(query, record);
-  const headerTitle = isCallsignHidden ? callsign : undefined;
+  const headerTitle = isCallsignHidden ? callsign : offscreenBearing;
 
   useEffect(() => {
     const headerRight = record ? () => <StationActions query={query} record={record} /> : undefined;
