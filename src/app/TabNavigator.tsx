@@ -5,11 +5,12 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
-import type { TabParams } from '../features/routes';
+import type { ScreenProps, TabParams } from '../features/routes';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Icon } from '../ui/Icon';
@@ -46,15 +47,38 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
   };
 }
 
-export function TabNavigator() {
-  const isPreloaded = useBackgroundPreload();
+const HOME_OPTIONS = createTabOptions(RadioTower);
+
+const HIDDEN_TABS = [
+  { name: 'Search', component: SearchScreen, options: createTabOptions(Search) },
+  { name: 'Favorites', component: FavoritesScreen, options: createTabOptions(Star) },
+  { name: 'History', component: HistoryScreen, options: createTabOptions(Clock) },
+  { name: 'Settings', component: SettingsScreen, options: createTabOptions(SlidersHorizontal) },
+] as const;
+
+export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
+  const isTyping = useRef(false);
+  const preloadedTabCount = useBackgroundPreload(
+    HIDDEN_TABS.length,
+    () => navigation.isFocused() && !isTyping.current,
+  );
+  const renderHome = useCallback(
+    () => <HomeScreen onFieldFocusChange={(isFocused) => (isTyping.current = isFocused)} />,
+    [],
+  );
   return (
-    <Tabs.Navigator screenOptions={{ ...SCREEN_OPTIONS, lazy: !isPreloaded }}>
-      <Tabs.Screen name="Home" component={HomeScreen} options={createTabOptions(RadioTower)} />
-      <Tabs.Screen name="Search" component={SearchScreen} options={createTabOptions(Search)} />
-      <Tabs.Screen name="Favorites" component={FavoritesScreen} options={createTabOptions(Star)} />
-      <Tabs.Screen name="History" component={HistoryScreen} options={createTabOptions(Clock)} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} options={createTabOptions(SlidersHorizontal)} />
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Tabs.Screen name="Home" options={HOME_OPTIONS}>
+        {renderHome}
+      </Tabs.Screen>
+      {HIDDEN_TABS.map(({ name, component, options }, index) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ ...options, lazy: index >= preloadedTabCount }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

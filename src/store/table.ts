@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Clock } from '../platform/Platform';
 import type { RowPersistence } from './rowPersistence';
 
-const PRELOAD_BATCH_SIZE = 25;
+const PRELOAD_BATCH_SIZE = 10;
 
 export interface TableDependencies {
   store: Store;

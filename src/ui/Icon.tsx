@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { ICON_SIZE } from './tokens';
 import { useToneColor, type Tone } from './tone';
@@ -12,11 +13,16 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ icon: Glyph, tone = 'secondary', size = ICON_SIZE, isFilled = false }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  tone = 'secondary',
+  size = ICON_SIZE,
+  isFilled = false,
+}: IconProps) {
   const color = useToneColor(tone);
   return (
     <View aria-hidden>
       <Glyph color={color} fill={isFilled ? color : 'none'} size={size} strokeWidth={1.75} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
@@ -38,9 +38,12 @@ const HomeContent = memo(function HomeContent({
   );
 });
 
-export function HomeScreen() {
+export function HomeScreen({ onFieldFocusChange }: { onFieldFocusChange?: (isFocused: boolean) => void }) {
   const [isFieldFocused, setIsFieldFocused] = useState(false);
   const [isShort, setIsShort] = useState(false);
+  useEffect(() => {
+    onFieldFocusChange?.(isFieldFocused);
+  }, [onFieldFocusChange, isFieldFocused]);
   const isCompact = isFieldFocused && isShort;
   return (
     <View

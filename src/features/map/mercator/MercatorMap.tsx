@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { MapViewProps } from '../../../platform/MapView';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { layout } from '../../../ui/layout';
+import { useToneColor } from '../../../ui/tone';
 import { MapNote } from '../MapNote';
 import { MAX_ZOOM } from './mercatorCamera';
 import { useMapStyle, type MapStyleOptions } from './useMapStyle';
@@ -11,7 +12,7 @@ type MercatorMapProps = MapStyleOptions & Pick<MapViewProps, 'camera' | 'onCamer
 
 export function MercatorMap({ camera, onCameraChange, ...styleOptions }: MercatorMapProps) {
   const { MapView } = usePlatform();
-  const mapStyle = useMapStyle(styleOptions);
+  const mapStyle = useMapStyle(styleOptions, useToneColor('accent'));
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
   const handleReady = useCallback(() => setStatus('ready'), []);
   const handleError = useCallback(() => setStatus('failed'), []);

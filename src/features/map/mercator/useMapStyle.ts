@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import type { MapCamera, MapStyle } from '../../../platform/MapView';
-import { useToneColor } from '../../../ui/tone';
 import type { MapScene } from '../buildMapScene';
 import type { NightShapes, Size } from '../mapLayers';
 import { loadBaseShapes, loadPlaces } from '../tiles/baseMap';
@@ -22,14 +21,10 @@ export interface MapStyleOptions {
 }
 
 /** Each source keeps its identity until its content changes, so the adapters resend only what changed. */
-export function useMapStyle({
-  scene,
-  nightShapes,
-  visibleCamera,
-  size,
-  isInteractive,
-}: MapStyleOptions): MapStyle {
-  const accentColor = useToneColor('accent');
+export function useMapStyle(
+  { scene, nightShapes, visibleCamera, size, isInteractive }: MapStyleOptions,
+  accentColor: string,
+): MapStyle {
   const bounds = useMemo(() => {
     const scale = isInteractive ? PAN_AREA_SCALE : 1;
     return getVisibleBounds(visibleCamera, { width: size.width * scale, height: size.height * scale });
