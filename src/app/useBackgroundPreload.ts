@@ -1,37 +1,27 @@
 import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useDeviceStore } from '../store/hooks';
 
-const PRELOAD_INTERVAL_MS = 200;
-
-/** Loads stored rows after launch, in short tasks that leave room for input. Returns whether it has finished. */
-function useStorePreload(): boolean {
-  const { favorites, lookups } = useDeviceStore();
-  const [isFinished, setIsFinished] = useState(false);
-  useEffect(() => {
-    const generators = [favorites.preload(), lookups.pruneRecords()];
-    let timer = setTimeout(function runStep() {
-      if (generators.every((generator) => generator.next().done)) startTransition(() => setIsFinished(true));
-      else timer = setTimeout(runStep);
-    }, PRELOAD_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [favorites, lookups]);
-  return isFinished;
-}
+const IDLE_CHECK_INTERVAL_MS = 200;
 
 /**
- * Preloads the store, then counts up to `tabCount` while `isIdle` returns true. Each step is a transition, so that a
- * hidden tab renders interruptibly before its first visit.
+ * While `isIdle` returns true, loads stored rows in short tasks and then counts up to `tabCount`. Each increment is
+ * a transition, so that a hidden tab renders interruptibly before its first visit.
  */
 export function useBackgroundPreload(tabCount: number, isIdle: () => boolean): number {
-  const isStoreLoaded = useStorePreload();
+  const { favorites, lookups } = useDeviceStore();
+  const [storeSteps] = useState(() => [lookups.pruneRecords(), favorites.preload()]);
   const [preloadedTabCount, setPreloadedTabCount] = useState(0);
-  const preloadNextTab = useEffectEvent(() => {
-    if (isIdle()) startTransition(() => setPreloadedTabCount(preloadedTabCount + 1));
-  });
+  const checkIsIdle = useEffectEvent(isIdle);
+
   useEffect(() => {
-    if (!isStoreLoaded || preloadedTabCount === tabCount) return;
-    const timer = setInterval(preloadNextTab, PRELOAD_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isStoreLoaded, preloadedTabCount, tabCount]);
+    if (preloadedTabCount === tabCount) return;
+    let timer = setTimeout(function runStep() {
+      if (!checkIsIdle()) timer = setTimeout(runStep, IDLE_CHECK_INTERVAL_MS);
+      else if (storeSteps.some((steps) => !steps.next().done)) timer = setTimeout(runStep);
+      else startTransition(() => setPreloadedTabCount(preloadedTabCount + 1));
+    }, IDLE_CHECK_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [storeSteps, preloadedTabCount, tabCount]);
+
   return preloadedTabCount;
 }

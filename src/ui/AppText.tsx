@@ -1,10 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { getMaxFontSizeMultiplier, typography } from './tokens';
 import { useToneStyle, type Tone } from './tone';
 
 export type AppTextProps = TextProps & { variant?: keyof typeof typography; tone?: Tone };
 
-export function AppText({ variant = 'body', tone = 'primary', style, ...props }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'primary',
+  style,
+  ...props
+}: AppTextProps) {
   const toneStyle = useToneStyle(tone);
   return (
     <Text
@@ -13,6 +19,6 @@ export function AppText({ variant = 'body', tone = 'primary', style, ...props }:
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create(typography);
