@@ -158,7 +158,7 @@ describe('stored data', () => {
   test('format version 1 opens whole', async () => {
     const store = createDevice(storedEntries).openStore();
     expect(store.favorites.list()).toEqual([
-      formatVersion1['favorites/DX:DL1XZZ'],
+      formatVersion1['favorites/DX:DL1XQQ'],
       formatVersion1['favorites/US:K9ZZQ'],
     ]);
     expect(store.history.list()).toEqual([
@@ -177,7 +177,7 @@ describe('stored data', () => {
     const property = fc.asyncProperty(fc.oneof(fc.string(), fc.json()), async (text) => {
       const { openStore, values } = createDevice({ ...storedEntries, 'favorites/US:W1AW': text });
       const store = openStore();
-      expect(listCallsigns(store.favorites)).toEqual(['DL1XZZ', 'K9ZZQ']);
+      expect(listCallsigns(store.favorites)).toEqual(['DL1XQQ', 'K9ZZQ']);
       expect(values.get('quarantine/0/favorites/US:W1AW')).toBe(text);
       expect(await getProblem(store)).toBe('unreadableData');
     });
@@ -219,7 +219,7 @@ describe('stored data', () => {
     const { favorites, history } = createDevice(storedEntries).openStore();
     history.subscribe(() => favorites.get('US', 'K9ZZQ'));
     history.add('US', 'W1AW', null);
-    expect(listCallsigns(favorites)).toEqual(['DL1XZZ', 'K9ZZQ']);
+    expect(listCallsigns(favorites)).toEqual(['DL1XQQ', 'K9ZZQ']);
   });
 
   test('a failed write is reported and the change stays in memory', async () => {

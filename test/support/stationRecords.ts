@@ -29,7 +29,7 @@ export function createLicenseRecord(overrides: Partial<LicenseRecord> = {}): Lic
 
 export function createDxRecord(overrides: Partial<DxRecord> = {}): DxRecord {
   return {
-    callsign: 'DL1XZZ',
+    callsign: 'DL1XQQ',
     name: 'Jürgen Beispiel',
     qth: 'Köln',
     country: 'Germany',

@@ -51,12 +51,12 @@ describe.each([
 
   test('lists the newest first with name and location, and opens a station in its mode', async () => {
     const { navigation } = await renderList(RECORDS);
-    expect(listCallsigns()).toEqual(['W0OBR', 'DL1XZZ', 'K9ZZQ']);
+    expect(listCallsigns()).toEqual(['W0OBR', 'DL1XQQ', 'K9ZZQ']);
     expect(screen.getByText("SAM O'BRIEN · ST. PAUL, MN")).toBeOnTheScreen();
     pressButton('Jürgen Beispiel · Köln, Germany');
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'Station',
-      params: { callsign: 'DL1XZZ', mode: 'DX' },
+      params: { callsign: 'DL1XQQ', mode: 'DX' },
     });
   });
 
@@ -80,7 +80,7 @@ describe.each([
     expect(listCallsigns()).toEqual(['W0OBR']);
     pressButton('Undo');
     pressButton('Undo');
-    expect(listCallsigns()).toEqual(['W0OBR', 'DL1XZZ', 'K9ZZQ']);
+    expect(listCallsigns()).toEqual(['W0OBR', 'DL1XQQ', 'K9ZZQ']);
     expect(screen.queryByText('Undo')).toBeNull();
     expect(createDeviceStore(platform)[title.toLowerCase()].list()).toHaveLength(3);
   });
@@ -90,7 +90,7 @@ describe.each([
     expect(listCallsigns().length).toBeLessThan(30);
     const setFilter = (text) => fireEvent.changeText(screen.getByLabelText(/^Filter/), text);
     for (const [filterText, expectedCallsign] of [
-      ['jurgen koln', 'DL1XZZ'],
+      ['jurgen koln', 'DL1XQQ'],
       ['Sample, Pat', 'K9ZZQ'],
       ['o’brien st paul', 'W0OBR'],
       [' wø ', 'W0OBR'],

@@ -144,8 +144,8 @@ describe('a US record', () => {
 describe('a DX record', () => {
   test('shows every field, the QSL routes and the credit line', async () => {
     await openStation(
-      { callsign: 'DL1XZZ' },
-      { dx: createDxRecord({ qslManager: 'DL2XZZ' }), lotw: { callsign: 'DL1XZZ', lastUploadDate: null } },
+      { callsign: 'DL1XQQ' },
+      { dx: createDxRecord({ qslManager: 'DL2XQQ' }), lotw: { callsign: 'DL1XQQ', lastUploadDate: null } },
     );
     await screen.findByText('None listed');
     expectRecordRows({
@@ -154,7 +154,7 @@ describe('a DX record', () => {
       'CQ zone': '14',
       'ITU zone': '28',
       Grid: 'JO30lw',
-      'QSL manager': 'DL2XZZ',
+      'QSL manager': 'DL2XQQ',
       'QSL routes': 'Bureau',
       'No QSL by': 'Direct',
     });
@@ -164,7 +164,7 @@ describe('a DX record', () => {
   test('shows a dash for each empty field, and does not report a failed LoTW request as no upload', async () => {
     const qslRoutes = { bureau: null, direct: null, eqsl: null };
     const emptyFields = { name: null, grid: null, dxcc: 0, dxccName: '', cqZone: 0, ituZone: 0, qslRoutes };
-    await openStation({ callsign: 'DL1XZZ' }, { dx: createDxRecord(emptyFields) });
+    await openStation({ callsign: 'DL1XQQ' }, { dx: createDxRecord(emptyFields) });
     await screen.findByText('Could not check');
     expectRecordRows({
       DXCC: '—',
@@ -179,7 +179,7 @@ describe('a DX record', () => {
 
   test("from the server's old cache is labeled", async () => {
     await openStation(
-      { callsign: 'DL1XZZ' },
+      { callsign: 'DL1XQQ' },
       { dx: createDxRecord({ fetchedAt: Date.parse('2027-01-02') }) },
     );
     expect(await screen.findByText('Cached Jan 2, 2027 00:00 UTC')).toBeOnTheScreen();
@@ -192,12 +192,12 @@ describe('a compound call', () => {
     ['K9ZZQ/6', 'https://license.test/K9ZZQ/json', /California.*Estimate from the prefixGrid$/],
     ['K9ZZQ/MM', 'https://license.test/K9ZZQ/json', /^Maritime mobile.*Position unknown/],
     ['KH6/K9ZZQ', 'https://license.test/K9ZZQ/json', /Hawaii.*CQ 31.*Estimate from the prefixGrid$/],
-    ['LA/DL1XZZ', 'https://server.test/dx/LA%2FDL1XZZ', /Norway.*Estimate from the prefixGrid$/],
-    ['DL1XZZ/MM', 'https://server.test/dx/DL1XZZ%2FMM', /^Maritime mobileNo DXCC entityPosition unknown/],
+    ['LA/DL1XQQ', 'https://server.test/dx/LA%2FDL1XQQ', /Norway.*Estimate from the prefixGrid$/],
+    ['DL1XQQ/MM', 'https://server.test/dx/DL1XQQ%2FMM', /^Maritime mobileNo DXCC entityPosition unknown/],
   ])('%s is not located at its home', async (callsign, expectedUrl, expectedLocation) => {
     const responses = { license: createLicenseServiceBody(), dx: createDxRecord() };
     const { fetchMock } = await openStation({ callsign }, responses);
-    await screen.findByText(/^Holder of (K9ZZQ|DL1XZZ), away from home$/);
+    await screen.findByText(/^Holder of (K9ZZQ|DL1XQQ), away from home$/);
     expect(fetchMock).toHaveBeenCalledWith(expectedUrl, expect.anything());
     expect(screen.getByTestId('station-location')).toHaveTextContent(expectedLocation);
     expect(screen.getByText('Home grid')).toBeOnTheScreen();
@@ -235,8 +235,8 @@ describe('a lookup without a record', () => {
       'Lookup service unavailable',
       { license: '<html>', licenses: { ...FCC_RESPONSE, licenses: [] } },
     ],
-    ['DL1XZZ', 'DX lookup unavailable', { dx: createErrorResponse('upstream', 502) }],
-    ['DL1XZZ', 'DX lookup unavailable', { dx: () => new Response('<html>Not Found', { status: 404 }) }],
+    ['DL1XQQ', 'DX lookup unavailable', { dx: createErrorResponse('upstream', 502) }],
+    ['DL1XQQ', 'DX lookup unavailable', { dx: () => new Response('<html>Not Found', { status: 404 }) }],
   ])(
     'of %s shows %j above the estimate, stores nothing and retries',
     async (callsign, message, responses) => {
@@ -254,7 +254,7 @@ describe('a lookup without a record', () => {
   );
 
   test('shows the estimate before any answer, with a rounded distance', async () => {
-    await openStation({ callsign: 'JA1XZZ' }, { dx: new Promise(() => {}) }, createLocatedPlatform());
+    await openStation({ callsign: 'JA1XQQ' }, { dx: new Promise(() => {}) }, createLocatedPlatform());
     expect(screen.getByRole('progressbar', { name: 'Looking up…' })).toBeOnTheScreen();
     expect(screen.getByTestId('station-location')).toHaveTextContent(/JapanAsia · CQ 25 · ITU 45Estimate/);
     expect(screen.getByTestId('path-panel')).toHaveTextContent(/True heading~30\d° NWDistance~4,800 mi/);
@@ -369,33 +369,33 @@ test('an answer that arrives under a later lookup does not precede it in the his
   let sendAnswer;
   const responses = { license: new Promise((resolve) => (sendAnswer = resolve)), dx: createDxRecord() };
   const { navigation, platform } = await openStation({ callsign: 'K9ZZQ' }, responses);
-  await act(async () => navigation.dispatch(StackActions.push('Station', { callsign: 'DL1XZZ' })));
+  await act(async () => navigation.dispatch(StackActions.push('Station', { callsign: 'DL1XQQ' })));
   await screen.findByRole('button', { name: /full-screen map/ });
   sendAnswer(createLicenseServiceBody());
   await screen.findByText('Callsign history', { includeHiddenElements: true });
-  expect(listHistory(platform)[0].callsign).toBe('DL1XZZ');
+  expect(listHistory(platform)[0].callsign).toBe('DL1XQQ');
 });
 
 test('a slow answer does not replace a later lookup', async () => {
   let sendAnswer;
   const responses = { license: new Promise((resolve) => (sendAnswer = resolve)), dx: createDxRecord() };
   const { navigation, platform, fetchMock } = await openStation({ callsign: 'K9ZZQ' }, responses);
-  await act(async () => navigation.navigate('Station', { callsign: 'DL1XZZ' }));
+  await act(async () => navigation.navigate('Station', { callsign: 'DL1XQQ' }));
   await screen.findByText('Jürgen Beispiel');
   sendAnswer(createLicenseServiceBody());
   await screen.findByRole('button', { name: /full-screen map/ });
   expect(fetchMock.mock.calls[0][1].signal.aborted).toBe(true);
   expect(screen.getByTestId('station-name')).toHaveTextContent('Jürgen Beispiel');
-  expect(listHistory(platform)).toMatchObject([{ callsign: 'DL1XZZ' }]);
+  expect(listHistory(platform)).toMatchObject([{ callsign: 'DL1XQQ' }]);
 });
 
 describe('route parameters from a link', () => {
   test.each([
     [{ callsign: ' k9zzq ' }, 'US'],
-    [{ callsign: 'dl1xzz' }, 'DX'],
+    [{ callsign: 'dl1xqq' }, 'DX'],
     [{ callsign: 'F/K9ZZQ', mode: 'constructor' }, 'US'],
     [{ callsign: 'K9ZZQ', mode: 'dx' }, 'DX'],
-    [{ callsign: 'DL1XZZ', mode: ['US', 'DX'] }, 'DX'],
+    [{ callsign: 'DL1XQQ', mode: ['US', 'DX'] }, 'DX'],
   ])('%j select mode %s', async (params, expectedMode) => {
     const { navigation } = await openStation(params);
     await screen.findByText(expectedMode === 'US' ? 'Lookup service unavailable' : 'DX lookup unavailable');
@@ -501,8 +501,8 @@ describe('share', () => {
         'Grid: EM59es|Expires: Mar 14, 2032|FCC data provided by callook.info',
     ],
     [
-      'DL1XZZ',
-      'DL1XZZ|Delta Lima One X-ray Zulu Zulu|Jürgen Beispiel|Country: Germany|DXCC: 230 · Fed. Rep. of Germany|' +
+      'DL1XQQ',
+      'DL1XQQ|Delta Lima One X-ray Quebec Quebec|Jürgen Beispiel|Country: Germany|DXCC: 230 · Fed. Rep. of Germany|' +
         'CQ zone: 14|ITU zone: 28|Grid: JO30lw|QSL routes: Bureau|No QSL by: Direct|Data provided by HamQTH.com',
     ],
   ])('sends the record of %s and nothing about the path', async (callsign, expectedLines) => {
@@ -517,7 +517,7 @@ describe('share', () => {
     const platform = createTestPlatform({
       share: { shareText: () => Promise.reject(new Error('no activity')) },
     });
-    await openStation({ callsign: 'DL1XZZ' }, { dx: createDxRecord() }, platform);
+    await openStation({ callsign: 'DL1XQQ' }, { dx: createDxRecord() }, platform);
     await screen.findByTestId('record-card');
     await pressButton('Share');
     expect(await screen.findByText('Could not share')).toBeOnTheScreen();
