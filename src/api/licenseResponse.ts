@@ -4,7 +4,7 @@ import { z } from 'zod';
 export type LicenseAnswer =
   { status: 'found'; record: LicenseRecord } | { status: 'notFound' } | { status: 'updating' };
 
-/** The service sends every leaf as a string, and an absent value as the empty string. */
+/** All scalar fields of the response are text, numbers included. Empty text means no value. */
 const textSchema = z.string().trim();
 const optionalTextSchema = textSchema.optional().transform((text) => text || null);
 

@@ -12,7 +12,7 @@ export interface AdNetworkStatus {
 }
 
 export interface AdBannerProps {
-  /** Sets the consent state of the banner's requests. They are personalised only when it is `'granted'`. */
+  /** Sets the consent state of the banner's requests. They are personalized only when it is `'granted'`. */
   consent: AdConsent;
 }
 

@@ -3,14 +3,14 @@ import { accentColors } from '../../src/ui/tokens';
 /** The side of an Android adaptive icon. A launcher's mask always keeps the central circle of diameter 66. */
 export const CANVAS_SIZE = 108;
 
-const CENTRE = CANVAS_SIZE / 2;
+const CENTER = CANVAS_SIZE / 2;
 const WAVE_HALF_ANGLE_RADIANS = 0.56;
 
-/** Returns one arc on each side of the centre. */
+/** Returns one arc on each side of the center. */
 function drawWavePair(radius: number): string {
   const offsetX = radius * Math.cos(WAVE_HALF_ANGLE_RADIANS);
   const offsetY = radius * Math.sin(WAVE_HALF_ANGLE_RADIANS);
-  const formatPoint = (x: number, y: number) => `${(CENTRE + x).toFixed(2)},${(CENTRE + y).toFixed(2)}`;
+  const formatPoint = (x: number, y: number) => `${(CENTER + x).toFixed(2)},${(CENTER + y).toFixed(2)}`;
   return [1, -1]
     .map((sign) => {
       const start = formatPoint(sign * offsetX, -sign * offsetY);

@@ -1,4 +1,4 @@
-// Writes both platforms' app icon and launch colours from iconShapes.ts and the design tokens.
+// Writes both platforms' app icon and launch colors from iconShapes.ts and the design tokens.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';

@@ -75,7 +75,7 @@ function sampleCircuit(generator: RandomGenerator): Circuit {
 /** Returns random circuits that cover the model's input ranges. Equal arguments give equal circuits. */
 export function sampleCircuits(circuitCount: number, seed: number): Circuit[] {
   const generator = xoroshiro128plus(seed);
-  // The first outputs for neighbouring seeds are nearly equal; a jump decorrelates them.
+  // The first outputs for neighboring seeds are nearly equal; a jump decorrelates them.
   generator.unsafeJump?.();
   return Array.from({ length: circuitCount }, () => sampleCircuit(generator));
 }

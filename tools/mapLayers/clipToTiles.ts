@@ -9,7 +9,7 @@ import { getTileBounds, TILE_COLUMN_COUNT, TILE_ROW_COUNT } from '../../src/feat
 /** About 400 m² on the Earth, in steradians. */
 const MIN_RING_AREA = 1e-11;
 
-/** `geometry` is planar with y pointing south, the orientation in which `geoProject` recognises holes. */
+/** `geometry` is planar with y pointing south, the orientation in which `geoProject` recognizes holes. */
 function clipToBounds(geometry: Geometry | null, { south, west, north, east }: Bounds): Geometry | null {
   return (
     geometry &&
@@ -41,9 +41,9 @@ function splitIntoTiles(geometry: Geometry): (Geometry | null)[] {
 }
 
 function quantizeLine(planarLine: number[][], unitsPerDegree: number): Line {
-  const quantize = (degrees: number) => Math.round(degrees * unitsPerDegree) / unitsPerDegree;
+  const quantizeDegrees = (degrees: number) => Math.round(degrees * unitsPerDegree) / unitsPerDegree;
   return planarLine
-    .map(([x, y]): Coordinates => [quantize(x!), quantize(-y!)])
+    .map(([x, y]): Coordinates => [quantizeDegrees(x!), quantizeDegrees(-y!)])
     .filter(([lon, lat], index, line) => lon !== line[index - 1]?.[0] || lat !== line[index - 1]?.[1]);
 }
 

@@ -6,7 +6,7 @@ type CallsignValidation = { isValid: true; parsed: ParsedCallsign } | { isValid:
 /** The rule of every callsign field: after normalization, 3 to 20 of `A-Z`, `0-9` and `/` that hold a callsign. */
 export function validateCallsignInput(text: string): CallsignValidation {
   const normalizedText = normalizeCallsignText(text);
-  // An empty part, as in "W1AW//P", is a typing slip and does not change the callsign.
+  // An empty part, as in "W1AW//P", is a typing error and does not change the callsign.
   const parsed = /^[A-Z0-9/]{3,20}$/.test(normalizedText)
     ? parseCallsign(normalizedText.split('/').filter(Boolean).join('/'))
     : null;

@@ -102,9 +102,9 @@ describe('weekly archive', () => {
     const { HD, EN, AM } = listLines(generateLicenses({ count: 3_000, seed: 1, date: '2025-10-01' }));
     await ingestWeekly(5, [], { members: { HD, EN, AM } });
     const expectedRows = await readServedRows();
-    const byName = (a, b) => a.split('|')[7].localeCompare(b.split('|')[7]);
+    const compareNames = (a, b) => a.split('|')[7].localeCompare(b.split('|')[7]);
     const members = {
-      EN: Buffer.from(EN.toSorted(byName).join('\n'), 'latin1'),
+      EN: Buffer.from(EN.toSorted(compareNames).join('\n'), 'latin1'),
       HD: HD.toReversed(),
       AM: [...AM.slice(999), ...AM.slice(0, 999)],
     };

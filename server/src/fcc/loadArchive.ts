@@ -52,9 +52,9 @@ export async function loadArchive(
 
   const { tables, derivationStatements, stageRecords } = DATASETS[dataset];
   const reader = new ArchiveReader(archive, session);
-  return runWithStagingSchema(session, tables, async (hadLeftovers) => {
+  return runWithStagingSchema(session, tables, async (hadStaleSchema) => {
     const { warnings } = reader;
-    if (hadLeftovers) warnings.push('an earlier ingest did not finish; its unpublished data was discarded');
+    if (hadStaleSchema) warnings.push('an earlier ingest did not finish; its unpublished data was discarded');
     const { recordCount, mergeChanges } = await stageRecords(session, reader);
     const summary = {
       dataset,

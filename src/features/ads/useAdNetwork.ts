@@ -8,7 +8,7 @@ import { useDeviceStore } from '../../store/hooks';
 
 const AD_NETWORK_QUERY_KEY = ['adNetwork'];
 
-/** Initialises the ad network once `isEnabled` is true. A failure is retried in the foreground and on reconnection. */
+/** Initializes the ad network once `isEnabled` is true. A failure is retried in the foreground and on reconnection. */
 export function useAdNetwork(isEnabled: boolean) {
   const { adProvider } = usePlatform();
   const { settings } = useDeviceStore();
@@ -27,7 +27,7 @@ export function useAdNetwork(isEnabled: boolean) {
     enabled: isEnabled && isForeground && isOnline,
     staleTime: 'static',
   });
-  // A slow store can report the purchase while the initialisation is in progress.
+  // A slow store can report the purchase while the initialization is in progress.
   useEffect(() => {
     if (!isEnabled) void queryClient.cancelQueries({ queryKey: AD_NETWORK_QUERY_KEY });
   }, [isEnabled, queryClient]);

@@ -9,10 +9,10 @@ import { useCountryTable } from '../prefix/useCountryTable';
 import { describeTypedCallsign } from './describeTypedCallsign';
 import { useDebouncedValue } from './useDebouncedValue';
 
-/** Its answer renders invisibly until there is another, so the first keystroke finds the data, views and fonts loaded. */
+/** Rendered invisibly while `text` has no description, to load the data, views and fonts before the first keystroke. */
 const PLACEHOLDER_PREFIX = 'K';
 
-/** The entity, continent and zones of the text being typed, or `fallback` while its prefix says nothing. */
+/** The entity, continent and zones of the text being typed, or `fallback` while its prefix is unresolved. */
 export function PrefixReadout({ text, fallback }: { text: string; fallback: ReactNode }) {
   const countryTable = useCountryTable();
   const describePrefix = (prefix: string) =>

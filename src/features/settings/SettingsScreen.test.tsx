@@ -69,7 +69,7 @@ describe('units', () => {
 });
 
 describe('the ad network', () => {
-  test('is not initialised while adFree is being read, nor afterwards for an ad-free user', async () => {
+  test('is not initialized while adFree is being read, nor afterwards for an ad-free user', async () => {
     const platform = createPlatform();
     let resolveRead;
     platform.secureStorage.getItem = () => new Promise((resolve) => (resolveRead = resolve));
@@ -83,7 +83,7 @@ describe('the ad network', () => {
     expect(platform.adRequests).toEqual([]);
   });
 
-  test('is not initialised when a purchase completed while the app was closed', async () => {
+  test('is not initialized when a purchase completed while the app was closed', async () => {
     const platform = createPlatform();
     platform.purchases.completePayment();
     await renderSettings(platform);
@@ -91,7 +91,7 @@ describe('the ad network', () => {
     expect(platform.adProvider.initialize).not.toHaveBeenCalled();
   });
 
-  test('has its initialisation aborted when a purchase arrives first', async () => {
+  test('has its initialization aborted when a purchase arrives first', async () => {
     const platform = createPlatform();
     platform.adProvider.initialize.mockReturnValue(new Promise(() => undefined));
     await renderSettings(platform);
@@ -104,7 +104,7 @@ describe('the ad network', () => {
     expect(signal.aborted).toBe(true);
   });
 
-  test('is initialised again on reconnection only after a failure', async () => {
+  test('is initialized again on reconnection only after a failure', async () => {
     const platform = createPlatform();
     platform.adProvider.initialize.mockRejectedValueOnce(new Error('network error'));
     await renderSettings(platform);

@@ -2,10 +2,10 @@ import { classifyCallsign } from '@callsign-lookup/core';
 import { Notice } from '../../ui/Notice';
 import { FccRecords } from './FccRecords';
 import { FormatCard } from './FormatCard';
-import { SoundCard } from './SoundCard';
+import { MorseAndPhoneticsCard } from './MorseAndPhoneticsCard';
 import { Verdict } from './Verdict';
 
-/** Everything known about an upper-case base callsign. The format and the sound need no network. */
+/** Everything known about an upper-case base callsign. The last two cards need no network. */
 export function CallsignReport({ callsign }: { callsign: string }) {
   const classification = classifyCallsign(callsign);
   return (
@@ -16,7 +16,7 @@ export function CallsignReport({ callsign }: { callsign: string }) {
       )}
       <FccRecords callsign={callsign} />
       {classification.isAssignable && <FormatCard {...classification} />}
-      <SoundCard callsign={callsign} />
+      <MorseAndPhoneticsCard callsign={callsign} />
     </>
   );
 }

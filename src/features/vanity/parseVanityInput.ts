@@ -8,7 +8,7 @@ import {
 export interface InvalidInput {
   kind: 'invalid';
   message: string;
-  /** Valid inputs to offer in its place. */
+  /** Valid alternatives to the rejected text. */
   suggestions: string[];
 }
 

@@ -76,7 +76,7 @@ describe('RecordParser', () => {
     ['VC|2x||||', 'field 2 is not an identifier of 1 to 9 digits'],
     ['VC|9999999999||||', 'field 2 is not an identifier of 1 to 9 digits'],
     [`VC|2||||${'x'.repeat(50_000)}`, 'is longer than 2000 bytes'],
-  ])('reports malformed line %# and keeps its neighbours', (line, reason) => {
+  ])('reports malformed line %# and keeps its neighbors', (line, reason) => {
     const { records, faults } = parseRecords(`VC|1||||a\r\n${line}\r\nVC|3||||c\r\n`, 700);
     expect(records.map(([id]) => id)).toEqual([1, 3]);
     expect(faults).toEqual([`2: ${reason}`]);
@@ -115,11 +115,11 @@ describe('RecordParser', () => {
 });
 
 test('parseDayNumber agrees with the calendar', () => {
-  const pad = (value, length) => String(value).padStart(length, '0');
+  const padNumber = (value, length) => String(value).padStart(length, '0');
   const year = fc.oneof(fc.integer({ min: 1, max: 9999 }), fc.constantFrom(1900, 2000, 2024, 2025, 2100));
   const dateText = fc
     .tuple(fc.oneof(fc.nat(13), fc.constant(2)), fc.oneof(fc.nat(32), fc.integer({ min: 28, max: 31 })), year)
-    .map(([month, day, year]) => `${pad(month, 2)}/${pad(day, 2)}/${pad(year, 4)}`);
+    .map(([month, day, year]) => `${padNumber(month, 2)}/${padNumber(day, 2)}/${padNumber(year, 4)}`);
   fc.assert(
     fc.property(fc.oneof(dateText, fc.string()), (text) => {
       const dayNumber = parseDayNumber(Buffer.from(text), 0, text.length);

@@ -14,8 +14,8 @@ export interface ArchiveCounts {
 
 /** Parses the `counts` member: the output of `date` in US Eastern time, then that of `wc -l`. */
 export function parseCounts(text: string): ArchiveCounts {
-  const [, day = '', time = '', season, year = ''] = CREATION_TIME_PATTERN.exec(text) ?? [];
-  const createdAt = new Date(year ? `${day} ${year} ${time} GMT${season === 'D' ? '-0400' : '-0500'}` : NaN);
+  const [, day = '', time = '', dstCode, year = ''] = CREATION_TIME_PATTERN.exec(text) ?? [];
+  const createdAt = new Date(year ? `${day} ${year} ${time} GMT${dstCode === 'D' ? '-0400' : '-0500'}` : NaN);
   if (Number.isNaN(createdAt.getTime()))
     throw new IngestError('counts has no line such as "File Creation Date: Wed Oct  1 08:00:23 EDT 2025"');
   return {

@@ -42,15 +42,15 @@ async function dropStagingSchema({ lockClient }: IngestSession): Promise<boolean
 
 /**
  * Runs `operation` with an empty, logged copy of each of `tables`, without indexes, in the staging schema.
- * `hadLeftovers` says that the schema of an ingest that died was found and dropped.
+ * `hadStaleSchema` is true if the schema of an unfinished ingest was found and dropped.
  */
 export async function runWithStagingSchema<Result>(
   session: IngestSession,
   tables: string[],
-  operation: (hadLeftovers: boolean) => Promise<Result>,
+  operation: (hadStaleSchema: boolean) => Promise<Result>,
 ): Promise<Result> {
   const { pool, lockClient, signal } = session;
-  const hadLeftovers = await dropStagingSchema(session);
+  const hadStaleSchema = await dropStagingSchema(session);
   const statements = tables.map(
     (table) => `CREATE TABLE ${STAGING_SCHEMA}.${table} (LIKE ${table} INCLUDING ALL EXCLUDING INDEXES)`,
   );
@@ -60,7 +60,7 @@ export async function runWithStagingSchema<Result>(
   const handleAbort = () => void terminateStagingTransactions(pool).catch(() => undefined);
   signal?.addEventListener('abort', handleAbort);
   try {
-    return await operation(hadLeftovers);
+    return await operation(hadStaleSchema);
   } finally {
     signal?.removeEventListener('abort', handleAbort);
     await dropStagingSchema(session).catch(() => undefined);

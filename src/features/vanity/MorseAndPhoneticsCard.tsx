@@ -6,7 +6,7 @@ import { DetailRow } from '../../ui/DetailRow';
 import { layout } from '../../ui/layout';
 import { MorsePattern } from './MorsePattern';
 
-export function SoundCard({ callsign }: { callsign: string }) {
+export function MorseAndPhoneticsCard({ callsign }: { callsign: string }) {
   return (
     <Card title="How it sends and sounds">
       <MorsePattern callsign={callsign} />
