@@ -67,9 +67,9 @@ function listSpecialCases(today: CalendarDate): LicenseFields[] {
     { ...createHolder('K1ABC', 'Robin', 'Ashgrove', '06111'), middleInitial: 'T' },
     { ...createHolder('K1BBC', 'Maeve', "O'Brien", '02139'), operatorClass: 'G' },
     { ...createHolder('KP4JM', 'José', 'Muñoz', '00901'), operatorClass: 'A' },
-    { ...createHolder('W0STP', 'Ingrid', 'Lund-Okafor', '55102'), city: 'St. Paul' },
+    { ...createHolder('W0STP', 'Ingrid', 'Rell-Adeyo', '55102'), city: 'St. Paul' },
     { ...createHolder('KH6XX', 'Noelani', 'Kealoha', '96813'), street: '', poBox: '73' },
-    createHolder('KL7AK', 'Tomas', 'Brandvold', '99701'),
+    createHolder('KL7AK', 'Tomas', 'Tessmark', '99701'),
     {
       callsign: calls.person,
       frn: '0099000001',
