@@ -4,6 +4,7 @@ import {
   useCallback,
   useDeferredValue,
   useMemo,
+  useRef,
   useState,
   type ComponentType,
   type ReactElement,
@@ -52,6 +53,7 @@ function UnmemoizedSavedStationList<Item extends StationKey & { id: string }>({
   const deferredFilterText = useDeferredValue(filterText);
   const { deleteItem, restoreItem, lastDeletedItem } = useUndoableDeletion(collection);
   const scrollProps = useScrollProps();
+  const listRef = useRef<FlatList<Item>>(null);
   const hasItems = items.length > 0;
   if (!hasItems && (isEditing || filterText !== '')) {
     setIsEditing(false);
@@ -94,12 +96,16 @@ function UnmemoizedSavedStationList<Item extends StationKey & { id: string }>({
             autoCapitalize="none"
             enterKeyHint="done"
             value={filterText}
-            onChangeText={setFilterText}
+            onChangeText={(text) => {
+              setFilterText(text);
+              listRef.current?.scrollToOffset({ offset: 0, animated: false });
+            }}
           />
         </View>
       )}
       <FlatList
         {...scrollProps}
+        ref={listRef}
         data={visibleItems}
         renderItem={renderItem}
         windowSize={3}
