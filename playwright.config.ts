@@ -20,6 +20,6 @@ export default defineConfig({
     // Playwright stores the named group in the environment variable PREVIEW_URL.
     wait: { stdout: /Preview: (?<preview_url>\S+)/ },
     timeout: 180_000,
-    gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
+    gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
   },
 });
