@@ -18,13 +18,13 @@ const HomeContent = memo(function HomeContent({
 }: {
   onFocusChange: (isFocused: boolean) => void;
 }) {
-  const { refresh, isRefreshing } = usePropagationRefresh();
+  const { refreshSolarData, isRefreshing } = usePropagationRefresh();
   return (
     <ScrollContent
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={refresh}
+          onRefresh={refreshSolarData}
           tintColor={colors.textSecondary}
           colors={[colors.text]}
           progressBackgroundColor={colors.raised}

@@ -28,7 +28,7 @@ const EXPLANATIONS: Record<OutlookUnavailableReason, { title: string; message: s
 const DOWNLOAD_FAILURE_MESSAGE = 'Could not get solar data. Check your connection and try again.';
 
 function SolarDataRequest() {
-  const { refresh, hasFinished } = usePropagationRefresh();
+  const { refreshSolarData, hasFinished } = usePropagationRefresh();
   const downloads = [useSolarDocument(FORECAST_DOCUMENT), useSolarDocument(SNAPSHOT_DOCUMENT)];
   // A successful download unmounts this component, so a finished one has failed.
   useAnnouncement(hasFinished ? DOWNLOAD_FAILURE_MESSAGE : null);
@@ -42,7 +42,7 @@ function SolarDataRequest() {
       <Button
         label="Get solar data"
         isBusy={downloads.some((download) => download.isDownloading)}
-        onPress={refresh}
+        onPress={refreshSolarData}
       />
     </>
   );

@@ -25,14 +25,14 @@ function formatStatus(snapshot: PropagationSnapshot | undefined, hasFailed: bool
 
 /** The equivalent of Home's pull gesture. Screen readers announce `status` after a press. */
 function RefreshButton({ status, isDownloading }: { status: string; isDownloading: boolean }) {
-  const { refresh, hasFinished } = usePropagationRefresh();
+  const { refreshSolarData, hasFinished } = usePropagationRefresh();
   useAnnouncement(hasFinished ? status : null);
   return (
     <Touchable
       aria-label="Refresh band data"
       aria-busy={isDownloading}
       style={styles.refresh}
-      onPress={refresh}
+      onPress={refreshSolarData}
     >
       {isDownloading ? (
         <ActivityIndicator aria-hidden color={colors.textMuted} />

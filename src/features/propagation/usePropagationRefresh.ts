@@ -53,5 +53,5 @@ export function usePropagationRefresh() {
     mutationFn: () =>
       Promise.all([snapshotDownloader.downloadDocument(), forecastDownloader.downloadDocumentIfStale()]),
   });
-  return { refresh: () => mutate(), isRefreshing: isPending, hasFinished: isSuccess };
+  return { refreshSolarData: () => mutate(), isRefreshing: isPending, hasFinished: isSuccess };
 }

@@ -42,7 +42,7 @@ export function StationDetail({ query }: { query: StationQuery }) {
   const stationPosition = useStructuralSharing(
     locateStation({ isAwayFromHome, record, prefixInfo: prefix.info, typedGrid }),
   );
-  const { offscreenBearing, recordHeight } = useOffscreenBearing(stationPosition);
+  const { offscreenBearing, updateHeight } = useOffscreenBearing(stationPosition);
   const scrollProps = useStationHeader(query, record, offscreenBearing);
 
   // Content that a prompt answer would replace at once is not shown, because it would only flicker.
@@ -51,8 +51,8 @@ export function StationDetail({ query }: { query: StationQuery }) {
   const isAwaitingRecord = result.status === 'loading' && !record;
   const isLicenseMissing = mode === 'US' && (result.status === 'notFound' || (!record && !isAwaitingRecord));
   return (
-    <ScrollContent {...scrollProps} onLayout={(event) => recordHeight('viewport', event)}>
-      <View style={layout.stack} onLayout={(event) => recordHeight('summary', event)}>
+    <ScrollContent {...scrollProps} onLayout={(event) => updateHeight('viewport', event)}>
+      <View style={layout.stack} onLayout={(event) => updateHeight('summary', event)}>
         <CallsignHeading callsign={callsign} />
         <LookupNotice query={query} lookup={lookup} />
         {record && (

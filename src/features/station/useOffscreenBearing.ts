@@ -13,7 +13,7 @@ export function useOffscreenBearing(stationPosition: StationPosition | null) {
   const heights = useRef({ summary: 0, viewport: Infinity });
   const [isOffscreen, setIsOffscreen] = useState(false);
 
-  function recordHeight(name: 'summary' | 'viewport', { nativeEvent }: LayoutChangeEvent): void {
+  function updateHeight(name: 'summary' | 'viewport', { nativeEvent }: LayoutChangeEvent): void {
     heights.current[name] = nativeEvent.layout.height;
     setIsOffscreen(heights.current.summary + BEARING_HEIGHT > heights.current.viewport);
   }
@@ -22,5 +22,5 @@ export function useOffscreenBearing(stationPosition: StationPosition | null) {
     isOffscreen && origin && stationPosition
       ? createPathReadout(origin.position, stationPosition, 'km')
       : null;
-  return { offscreenBearing: path?.heading?.text, recordHeight };
+  return { offscreenBearing: path?.heading?.text, updateHeight };
 }

@@ -49,7 +49,7 @@ async function checkSignature(archivePath: string): Promise<void> {
   if (!start.startsWith('PK')) throw new IngestError('the file is not a ZIP archive');
 }
 
-function describeCorruption(subject: string, error: unknown): IngestError {
+function createCorruptionError(subject: string, error: unknown): IngestError {
   if (error instanceof IngestError) return error;
   return new IngestError(`${subject} is truncated or corrupt: ${(error as Error).message}`);
 }
@@ -73,7 +73,7 @@ export async function listZipMembers(archivePath: string): Promise<Map<string, Z
       members.set(name, { archivePath, entry, dataOffset: fileDataStart });
     }
   } catch (error) {
-    throw describeCorruption('the archive', error);
+    throw createCorruptionError('the archive', error);
   }
   return members;
 }
@@ -104,6 +104,6 @@ export async function* readZipMember({ archivePath, entry, dataOffset }: ZipMemb
       throw new RangeError(`its size differs from the declared ${entry.uncompressedSize} bytes`);
     if (checksum !== entry.crc32) throw new RangeError('its CRC-32 differs from the declared one');
   } catch (error) {
-    throw describeCorruption(entry.fileName, error);
+    throw createCorruptionError(entry.fileName, error);
   }
 }
