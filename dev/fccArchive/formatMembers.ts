@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@callsign-lookup/core';
 import type { FccApplication, FccLicense } from './records';
 
-function formatDate(date: CalendarDate): string {
+export function formatUsDate(date: CalendarDate): string {
   return date && `${date.slice(5, 7)}/${date.slice(8)}/${date.slice(0, 4)}`;
 }
 
@@ -26,10 +26,10 @@ function formatNameFields({ firstName, middleInitial, lastName, nameSuffix }: Fc
 function formatHeaderRecord(license: FccLicense): string {
   const { systemId, callsign, status } = license;
   const fileNumber = systemId % 4 === 0 ? '' : license.frn;
-  const lastActionDate = formatDate(license.lastActionDate);
+  const lastActionDate = formatUsDate(license.lastActionDate);
   return (
     `HD|${systemId}|${fileNumber}||${callsign}|${status}|${license.previousCallsign ? 'HV' : 'HA'}|` +
-    `${formatDate(license.grantDate)}|${formatDate(license.expiryDate)}|${formatDate(license.cancellationDate)}` +
+    `${formatUsDate(license.grantDate)}|${formatUsDate(license.expiryDate)}|${formatUsDate(license.cancellationDate)}` +
     `|||||||||N||||||||||N||${formatNameFields(license)}|||||||||${lastActionDate}|${lastActionDate}|||||||||||||||`
   );
 }
@@ -57,7 +57,7 @@ function formatApplicationRecord({
   status,
   receiptDate,
 }: FccApplication): string {
-  const date = formatDate(receiptDate);
+  const date = formatUsDate(receiptDate);
   const originalPurpose = purpose === 'AM' || purpose === 'WD' ? 'MD' : purpose;
   return `AD|${systemId}|${fileNumber}||${purpose}|${status}|N|N|I||${date}||||N|${originalPurpose}|N||N|||${date}|||||||||`;
 }

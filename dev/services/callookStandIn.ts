@@ -1,6 +1,6 @@
-import { encodeLocator, type CalendarDate } from '@callsign-lookup/core';
+import { encodeLocator } from '@callsign-lookup/core';
 import { Router } from 'express';
-import type { FccLicense } from '../fccArchive';
+import { formatUsDate, type FccLicense } from '../fccArchive';
 
 const CLASS_NAMES = {
   '': '',
@@ -11,10 +11,6 @@ const CLASS_NAMES = {
   A: 'ADVANCED',
   E: 'EXTRA',
 };
-
-function formatDate(date: CalendarDate): string {
-  return date.replace(/(\d+)-(\d+)-(\d+)/, '$2/$3/$1');
-}
 
 function formatName({ clubName, firstName, middleInitial, lastName, nameSuffix }: FccLicense): string {
   const personalName = [firstName, middleInitial, lastName].filter(Boolean).join(' ');
@@ -45,9 +41,9 @@ function formatRecord(license: FccLicense) {
       gridsquare: position ? encodeLocator(position) : '',
     },
     otherInfo: {
-      grantDate: formatDate(license.grantDate),
-      expiryDate: formatDate(license.expiryDate),
-      lastActionDate: formatDate(license.lastActionDate),
+      grantDate: formatUsDate(license.grantDate),
+      expiryDate: formatUsDate(license.expiryDate),
+      lastActionDate: formatUsDate(license.lastActionDate),
       frn: license.frn,
       ulsUrl: `https://wireless2.fcc.gov/UlsApp/UlsSearch/license.jsp?licKey=${license.systemId}`,
     },

@@ -25,3 +25,8 @@ export interface Bounds {
 export function isRegionCentre({ precision }: StationPosition): boolean {
   return precision === 'area' || precision === 'country';
 }
+
+/** Returns whether `position` is the center of a ZIP code, call area or country. */
+export function isEstimatedPosition({ precision }: StationPosition): boolean {
+  return precision !== 'address' && precision !== 'grid';
+}

@@ -5,7 +5,7 @@ import {
   EARTH_RADIUS_KM,
   type GreatCirclePath,
 } from './greatCircle';
-import type { Position, StationPosition } from './position';
+import { isEstimatedPosition, type Position, type StationPosition } from './position';
 
 /** Half the beamwidth of a three-element Yagi: with a larger error, the station can lie outside the main lobe. */
 const MAX_ESTIMATE_UNCERTAINTY_DEGREES = 30;
@@ -30,13 +30,12 @@ function computeBearingUncertainty(distanceKm: number, radiusKm: number): number
 export function computeStationPath(origin: Position, station: StationPosition): StationPath {
   const path = computeGreatCirclePath(origin, station.position);
   const bearingUncertaintyDegrees = computeBearingUncertainty(path.distanceKm, station.radiusKm);
-  const isEstimate = station.precision !== 'address' && station.precision !== 'grid';
   const stationPath = {
     ...path,
     bearingUncertaintyDegrees,
     isNearAntipode: path.distanceKm > EARTH_CIRCUMFERENCE_KM / 4,
   };
-  return isEstimate && bearingUncertaintyDegrees > MAX_ESTIMATE_UNCERTAINTY_DEGREES
+  return isEstimatedPosition(station) && bearingUncertaintyDegrees > MAX_ESTIMATE_UNCERTAINTY_DEGREES
     ? { ...stationPath, bearingDegrees: null, longPathBearingDegrees: null }
     : stationPath;
 }

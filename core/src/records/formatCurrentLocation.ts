@@ -1,7 +1,14 @@
 import { parseCallsign } from '../callsign';
-import { formatRecordLocation, type StationRecord } from './stationRecord';
+import { isDxRecord, type StationRecord } from './stationRecord';
 
-/** Returns the location in `record`, or `null` when `callsign` says that the station is away from home. */
+/**
+ * Returns "NEWINGTON, CT" for a license and "Basel, Switzerland" for a DX record. Returns `null` when `record` has no
+ * location, and when `callsign` says that the station is away from home.
+ */
 export function formatCurrentLocation(callsign: string, record: StationRecord): string | null {
-  return parseCallsign(callsign)?.isAwayFromHome ? null : formatRecordLocation(record);
+  if (parseCallsign(callsign)?.isAwayFromHome) return null;
+  const location = isDxRecord(record)
+    ? [record.qth, record.country].filter(Boolean).join(', ')
+    : record.addressLine2.replace(/[\s,\d-]+$/, '');
+  return location === '' ? null : location;
 }

@@ -60,11 +60,3 @@ export type StationRecord = LicenseRecord | DxRecord;
 export function isDxRecord(record: StationRecord): record is DxRecord {
   return record.source === 'hamqth';
 }
-
-/** Returns "NEWINGTON, CT" for a license and "Basel, Switzerland" for a DX record, or `null` without a location. */
-export function formatRecordLocation(record: StationRecord): string | null {
-  const location = isDxRecord(record)
-    ? [record.qth, record.country].filter(Boolean).join(', ')
-    : record.addressLine2.replace(/[\s,\d-]+$/, '');
-  return location === '' ? null : location;
-}

@@ -1,6 +1,7 @@
 import {
   computeDestination,
   decodeLocatorBounds,
+  isEstimatedPosition,
   isRegionCentre,
   KM_PER_DEGREE,
   type PathLeg,
@@ -82,7 +83,7 @@ export function buildMapScene(
   station: StationPosition,
   route: { origin: Position; leg: PathLeg } | null = null,
 ): MapScene {
-  const hasGrid = station.precision === 'address' || station.precision === 'grid';
+  const hasGrid = !isEstimatedPosition(station);
   const areaRing = hasGrid ? buildGridRing(station.grid) : buildCircleRing(station);
   const locators =
     station.grid === null || isRegionCentre(station) ? [] : [station.grid, station.grid.slice(0, 4)];

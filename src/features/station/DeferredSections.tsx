@@ -4,21 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { AimCard } from '../aim/AimCard';
 import { SunCard } from '../aim/SunCard';
-import { STATION_MAP_HEIGHT, StationMap } from '../map/StationMap';
+import { STATION_MAP_HEIGHT, StationMap, type StationProps } from '../map/StationMap';
 import { BandOutlookCard } from '../outlook/BandOutlookCard';
 import { useMountStage } from './useMountStage';
 
 const CARDS_STAGE = 1;
 const MAP_STAGE = 2;
 
-interface Station {
-  callsign: string;
-  stationPosition: StationPosition;
-}
-
 const MemoizedStationMap = memo(StationMap);
 
-const PathCards = memo(function PathCards(station: Station) {
+const PathCards = memo(function PathCards(station: StationProps) {
   return (
     <>
       <AimCard {...station} />

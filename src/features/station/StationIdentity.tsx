@@ -1,7 +1,7 @@
 import {
   DAY_MS,
   formatCalendarDate,
-  formatRecordLocation,
+  formatCurrentLocation,
   formatUtcDateTime,
   isDxRecord,
   spellCallsign,
@@ -49,7 +49,7 @@ export function StationIdentity({ query, record, isStoredRecord }: StationIdenti
   const name = record.name || 'Name not listed';
   // While the callbook is down, the server answers from its own older cache.
   const isOlderThanOneDay = useCurrentMinute() - record.fetchedAt > DAY_MS;
-  const location = query.isAwayFromHome ? null : formatRecordLocation(record);
+  const location = formatCurrentLocation(query.callsign, record);
   useAnnouncement([spellCallsign(record.callsign), name, location].filter(Boolean).join(', '));
   return (
     <View style={layout.tightStack}>

@@ -1,4 +1,5 @@
 import {
+  isEstimatedPosition,
   spellCallsign,
   type ParsedCallsign,
   type StationPosition,
@@ -39,7 +40,7 @@ export const StationLocation = memo(function StationLocation({
   const [isEditing, setIsEditing] = useState(false);
   const { flag, title, details, isHome } = describeLocation(query, record, prefix.info, useCountryTable());
   const grid = stationPosition?.grid;
-  const isPrecise = stationPosition?.precision === 'address' || stationPosition?.precision === 'grid';
+  const isPrecise = stationPosition !== null && !isEstimatedPosition(stationPosition);
   return (
     <>
       <View testID="station-location" style={layout.wrappingRow}>

@@ -1,5 +1,5 @@
 import {
-  formatRecordLocation,
+  formatCurrentLocation,
   isDxRecord,
   type CountryTable,
   type ParsedCallsign,
@@ -32,7 +32,7 @@ export function describeLocation(
   prefixInfo: PrefixInfo | null,
   table: CountryTable,
 ): LocationDescription {
-  const homeLocation = record && !query.isAwayFromHome ? formatRecordLocation(record) : null;
+  const homeLocation = record && formatCurrentLocation(query.callsign, record);
   if (record && homeLocation !== null) {
     const flag = isDxRecord(record) ? table.findEntity(record.dxcc)?.flag : undefined;
     return { flag: flag ?? '', title: homeLocation, details: [], isHome: true };

@@ -6,6 +6,7 @@ import {
   formatBearing,
   formatDistance,
   getPathLeg,
+  isEstimatedPosition,
   isRegionCentre,
   type DistanceUnits,
   type PathType,
@@ -49,7 +50,7 @@ export function createPathReadout(
 ): PathReadout {
   const path = computeStationPath(origin, station);
   const { distanceKm, bearingDegrees } = getPathLeg(path, pathType);
-  const isEstimate = isRegionCentre(station) || station.precision === 'zip';
+  const isEstimate = isEstimatedPosition(station);
   const isNearby = bearingDegrees === null && !path.isNearAntipode;
   const isUpperBound = isEstimate && isNearby && pathType === 'short';
   const qualifier = QUALIFIERS[isUpperBound ? 'upperBound' : isEstimate ? 'approximate' : 'exact'];
