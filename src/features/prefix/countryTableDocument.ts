@@ -12,9 +12,14 @@ export const COUNTRY_TABLE_DOCUMENT: StoredDocument<CountryTableData> = {
   schema: countryTableDataSchema,
 };
 
+/** Callers share one table, so that each part of it is decoded once. */
+const tableByData = new WeakMap<CountryTableData, CountryTable>();
+
 /** An app update can bundle a newer release than the last download. */
 export function selectNewestTable(downloadedData: CountryTableData | undefined): CountryTable {
-  return downloadedData && downloadedData.releaseDate > BUNDLED_COUNTRY_TABLE.releaseDate
-    ? createCountryTable(downloadedData)
-    : BUNDLED_COUNTRY_TABLE;
+  if (!downloadedData || downloadedData.releaseDate <= BUNDLED_COUNTRY_TABLE.releaseDate)
+    return BUNDLED_COUNTRY_TABLE;
+  const table = tableByData.get(downloadedData) ?? createCountryTable(downloadedData);
+  tableByData.set(downloadedData, table);
+  return table;
 }
