@@ -6,6 +6,7 @@ export * from './callsign';
 export * from './clamp';
 export * from './dates/calendarDate';
 export * from './dates/utcTime';
+export * from './formatCount';
 export * from './geo';
 export * from './prefix';
 export * from './propagation';

@@ -1,3 +1,4 @@
+import { formatCount, formatQuantity } from '../formatCount';
 import { normalizeBearing } from './angles';
 
 export type DistanceUnits = 'mi' | 'km';
@@ -11,19 +12,14 @@ export function convertDistance(distanceKm: number, units: DistanceUnits): numbe
   return units === 'mi' ? distanceKm * MILES_PER_KM : distanceKm;
 }
 
-function formatWholeUnits(distanceKm: number, units: DistanceUnits): string {
-  return String(Math.round(convertDistance(distanceKm, units))).replace(/\B(?=\d{3}$)/, ',');
-}
-
 /** Formats as "8,819 km". */
 export function formatDistance(distanceKm: number, units: DistanceUnits): string {
-  return `${formatWholeUnits(distanceKm, units)} ${units}`;
+  return `${formatCount(Math.round(convertDistance(distanceKm, units)))} ${units}`;
 }
 
 /** Formats as "8,819 kilometers", for screen readers. */
 export function describeDistance(distanceKm: number, units: DistanceUnits): string {
-  const wholeUnits = formatWholeUnits(distanceKm, units);
-  return `${wholeUnits} ${UNIT_NAMES[units]}${wholeUnits === '1' ? '' : 's'}`;
+  return formatQuantity(Math.round(convertDistance(distanceKm, units)), UNIT_NAMES[units]);
 }
 
 function roundBearing(bearingDegrees: number): number {
@@ -47,5 +43,5 @@ export function formatBearing(bearingDegrees: number): string {
 /** Formats as "47 degrees, northeast", for screen readers. */
 export function describeBearing(bearingDegrees: number): string {
   const degrees = roundBearing(bearingDegrees);
-  return `${degrees} degree${degrees === 1 ? '' : 's'}, ${COMPASS_POINT_NAMES[getCompassPointIndex(degrees)]!}`;
+  return `${formatQuantity(degrees, 'degree')}, ${COMPASS_POINT_NAMES[getCompassPointIndex(degrees)]!}`;
 }

@@ -3,4 +3,4 @@ export * from './assignment';
 export * from './callsignWeight';
 export { classifyCallsign, listEligibleClasses, type CallsignBlock } from './classifyCallsign';
 export * from './licenseTerm';
-export { formatCount, isVanityPattern, listPatternCallsigns, validateVanityPattern } from './vanityPattern';
+export { isVanityPattern, listPatternCallsigns, validateVanityPattern } from './vanityPattern';

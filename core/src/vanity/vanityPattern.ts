@@ -1,4 +1,5 @@
 import { normalizeCallsignText } from '../callsign/normalizeCallsignText';
+import { formatCount } from '../formatCount';
 import type { OperatorClass } from '../records/operatorClass';
 import { listEligibleClasses } from './classifyCallsign';
 import { matchBlocks, type BlockMatch } from './matchBlocks';
@@ -74,11 +75,6 @@ function validateMasks(
       `Fill in more characters, as in ${narrowerPatterns[0]!}`,
     narrowerPatterns,
   );
-}
-
-/** Formats 52413 as "52,413". */
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
 }
 
 function validateFormatQuery(

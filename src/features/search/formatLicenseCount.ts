@@ -1,4 +1,6 @@
+import { formatQuantity } from '@callsign-lookup/core';
+
 export function formatLicenseCount(count: number, hasMore = false): string {
-  const countText = `${count} active ${count === 1 ? 'license' : 'licenses'}`;
+  const countText = formatQuantity(count, 'active license');
   return hasMore ? `First ${countText}` : countText;
 }

@@ -1,9 +1,9 @@
-import { formatCalendarDate, type VanityApplicationsResponse } from '@callsign-lookup/core';
+import { formatCalendarDate, formatQuantity, type VanityApplicationsResponse } from '@callsign-lookup/core';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { formatDataDate, formatQuantity } from './vanityMessages';
+import { formatDataDate } from './vanityMessages';
 
 export function ApplicationsCard({ receipts, updatedAt }: VanityApplicationsResponse) {
   const totalCount = receipts.reduce((sum, { applicationCount }) => sum + applicationCount, 0);

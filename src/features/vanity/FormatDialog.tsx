@@ -1,4 +1,4 @@
-import { US_CALL_AREA_STATES } from '@callsign-lookup/core';
+import { formatQuantity, US_CALL_AREA_STATES } from '@callsign-lookup/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
@@ -6,7 +6,7 @@ import { Dialog } from '../../ui/Dialog';
 import { layout } from '../../ui/layout';
 import { LinkRow } from '../../ui/LinkRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { formatQuantity, spellFormat } from './vanityMessages';
+import { spellFormat } from './vanityMessages';
 
 const FORMAT_OPTIONS = ['1×2', '2×1', '2×2', '1×3', '2×3'].map((format) => ({
   value: format,

@@ -1,11 +1,10 @@
-import type { LicenseDetail } from '@callsign-lookup/core';
+import { formatQuantity, type LicenseDetail } from '@callsign-lookup/core';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { HolderEntry } from './HolderEntry';
-import { formatQuantity } from './vanityMessages';
 
 export function HoldersCard({ licenses }: { licenses: readonly LicenseDetail[] }) {
   const licenseCount = (

@@ -3,6 +3,7 @@ import {
   computeGracePeriodEnd,
   computeTermPhase,
   formatCalendarDate,
+  formatQuantity,
   type CalendarDate,
   type VanityCallsign,
 } from '@callsign-lookup/core';
@@ -13,7 +14,7 @@ import { Badge } from '../../ui/Badge';
 import { layout } from '../../ui/layout';
 import { StationRow } from '../../ui/StationRow';
 import { useAppNavigation } from '../routes';
-import { formatQuantity, NOT_IN_RECORDS } from './vanityMessages';
+import { NOT_IN_RECORDS } from './vanityMessages';
 
 const STATE_TONES = { assigned: 'muted', waiting: 'warning', notInRecords: 'primary' } as const;
 

@@ -1,10 +1,10 @@
-import { formatCount, type VanitySearchResponse } from '@callsign-lookup/core';
+import { formatCount, formatQuantity, type VanitySearchResponse } from '@callsign-lookup/core';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { formatDataDate, formatQuantity, GRACE_PERIOD_NOTE } from './vanityMessages';
+import { formatDataDate, GRACE_PERIOD_NOTE } from './vanityMessages';
 
 export function PatternSummary({ stateCounts, updatedAt, applicationsUpdatedAt }: VanitySearchResponse) {
   const { assigned, waiting, notInRecords } = stateCounts;

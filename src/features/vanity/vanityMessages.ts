@@ -1,12 +1,7 @@
-import { formatCalendarDate, formatCount, toFccDate } from '@callsign-lookup/core';
+import { formatCalendarDate, toFccDate } from '@callsign-lookup/core';
 
 export const NOT_IN_RECORDS = 'Not in current records';
 export const GRACE_PERIOD_NOTE = 'Recently expired calls may still be in a grace period.';
-
-/** Formats as "1 call" or "2,028 calls". */
-export function formatQuantity(count: number, noun: string): string {
-  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** `updatedAt` is the creation time of an FCC archive in ISO 8601. */
 export function formatDataDate(updatedAt: string): string {
