@@ -15,6 +15,7 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Icon } from '../ui/Icon';
 import { accentColors, colors, fontFamilies } from '../ui/tokens';
+import { renderTabButton } from './renderTabButton';
 import { useBackgroundPreload } from './useBackgroundPreload';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 
 const SCREEN_OPTIONS: BottomTabNavigationOptions = {
   headerShown: false,
+  tabBarButton: renderTabButton,
   tabBarHideOnKeyboard: true,
   tabBarInactiveTintColor: colors.textMuted,
   tabBarLabelPosition: 'below-icon',

@@ -7,13 +7,15 @@ import { HistoryRow } from './HistoryRow';
 
 const RECENT_LOOKUP_COUNT = 5;
 
+const MemoizedHistoryRow = memo(HistoryRow);
+
 export const RecentLookups = memo(function RecentLookups() {
   const entries = useHistory().slice(0, RECENT_LOOKUP_COUNT);
   return (
     <View>
       <SectionHeading title="Recent" />
       {entries.map((entry) => (
-        <HistoryRow key={entry.id} item={entry} />
+        <MemoizedHistoryRow key={entry.id} item={entry} />
       ))}
       {entries.length === 0 && (
         <AppText variant="small" tone="secondary">

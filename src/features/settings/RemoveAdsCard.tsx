@@ -1,9 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 import { useAds } from '../ads/AdsProvider';
 import { PurchaseNotice } from './PurchaseNotice';
 
@@ -11,12 +13,17 @@ export function RemoveAdsCard() {
   const { purchases } = usePlatform();
   const { entitlement, buyAdRemoval, restorePurchases } = useAds();
   const isAdFree = entitlement.status === 'owned';
-  const isFocused = useIsFocused();
-  const { data: price } = useQuery({
+  const { data: price, refetch: fetchPrice } = useQuery({
     queryKey: ['adRemovalPrice'],
     queryFn: () => purchases.fetchPrice(),
-    enabled: isFocused && !isAdFree,
+    enabled: false,
   });
+  useFocusEffect(
+    useCallback(
+      () => (isAdFree ? undefined : scheduleAfterPaint(() => void fetchPrice())),
+      [isAdFree, fetchPrice],
+    ),
+  );
   const storeRequest = useMutation({
     mutationFn: (action: 'buy' | 'restore') => (action === 'buy' ? buyAdRemoval() : restorePurchases()),
     onMutate: () => ({ wasAdFree: isAdFree }),

@@ -103,6 +103,7 @@ describe('a US record', () => {
     });
     const { navigation } = await openStation({ callsign: 'K9ZZQ' }, { license });
     await screen.findByText('Expired');
+    await screen.findByText('FRN');
     expectRecordRows({ Class: 'Club', FRN: '—' });
     await pressButton(/Callsign history/);
     expect(navigation.getCurrentRoute()).toMatchObject({
