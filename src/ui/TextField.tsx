@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from './AppText';
+import { Deferred } from './Deferred';
 import { fieldStyles } from './fieldStyles';
 import { layout } from './layout';
 import { colors, getMaxFontSizeMultiplier, MIN_TOUCH_TARGET, typography } from './tokens';
@@ -14,7 +15,7 @@ export type TextFieldProps = ComponentProps<typeof TextInput> & {
   variant?: 'body' | 'mono' | 'callsign' | 'figure' | 'display';
   error?: string | null;
   hint?: string;
-  /** Controls inside the frame, after the text. */
+  /** Controls inside the frame, after the text. They are `Deferred`. */
   accessory?: ReactNode;
 };
 
@@ -69,7 +70,7 @@ export function TextField({
           }}
           {...props}
         />
-        {accessory}
+        <Deferred>{accessory}</Deferred>
       </View>
       {footnote !== undefined && (
         <AppText variant="small" tone={error ? 'error' : 'secondary'}>

@@ -3,6 +3,7 @@ import { BORDER_RADIUS, BORDER_WIDTH, colors, MAX_CONTENT_WIDTH, spacing } from 
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   /** A row whose items move to the next line when large text needs the width. */

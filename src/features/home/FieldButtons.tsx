@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
 import { BORDER_RADIUS, spacing } from '../../ui/tokens';
 import { useToneColor } from '../../ui/tone';
 
@@ -25,7 +26,7 @@ interface FieldButtonsProps {
 export function FieldButtons({ hasText, onClear, onSubmit }: FieldButtonsProps) {
   return (
     <>
-      <View style={!hasText && styles.hidden}>
+      <View style={!hasText && layout.hidden}>
         <ClearButton onPress={onClear} />
       </View>
       <SubmitButton onPress={onSubmit} />
@@ -34,6 +35,5 @@ export function FieldButtons({ hasText, onClear, onSubmit }: FieldButtonsProps) 
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
   submitButton: { marginRight: spacing.sm, borderRadius: BORDER_RADIUS },
 });

@@ -1,5 +1,5 @@
 import { memo, useEffect, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { TabScreen } from '../../ui/TabScreen';
@@ -53,12 +53,10 @@ export function HomeScreen({ onFieldFocusChange }: { onFieldFocusChange?: (isFoc
     >
       <TabScreen title="Callsign Lookup" isTitleHidden={isCompact}>
         <HomeContent onFocusChange={setIsFieldFocused} />
-        <View style={isCompact && styles.hidden}>
+        <View style={isCompact && layout.hidden}>
           <AdSlot />
         </View>
       </TabScreen>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -6,7 +6,6 @@ import {
   validateCallsignPattern,
   type LookupMode,
 } from '@callsign-lookup/core';
-import { memo, useDeferredValue } from 'react';
 import { Button } from '../../ui/Button';
 import { AccentProvider } from '../../ui/tone';
 import { VFO_LABELS } from '../station/lookupMessages';
@@ -22,14 +21,12 @@ interface LiveResultsProps {
   onModeChange: (mode: LookupMode) => void;
   /** Looks up `callsign` in the selected VFO. */
   onLookUp: (callsign: string) => void;
+  /** Selects VFO B and looks up the field's text. */
+  onSubmitInDx: () => void;
 }
 
-const ResultsForText = memo(function ResultsForText({
-  text,
-  mode,
-  onModeChange,
-  onLookUp,
-}: LiveResultsProps) {
+/** What the field's text leads to before it is submitted: suggestions, wildcard matches or the other VFO. */
+export function LiveResults({ text, mode, onModeChange, onLookUp, onSubmitInDx }: LiveResultsProps) {
   if (isCallsignPattern(text)) {
     const validation = validateCallsignPattern(text);
     if (!validation.isValid) return null;
@@ -40,24 +37,12 @@ const ResultsForText = memo(function ResultsForText({
 
   const validation = validateCallsignInput(text);
   if (validation.isValid && !isUsCallsign(validation.parsed.callsign)) {
-    const lookUpInDx = () => {
-      onModeChange('DX');
-      onLookUp(validation.parsed.callsign);
-    };
     return (
       <AccentProvider mode="DX">
-        <Button variant="primary" label={`Look up in ${VFO_LABELS.DX}`} onPress={lookUpInDx} />
+        <Button variant="primary" label={`Look up in ${VFO_LABELS.DX}`} onPress={onSubmitInDx} />
       </AccentProvider>
     );
   }
   const prefix = normalizeCallsignText(text);
   return SUGGESTION_PREFIX.test(prefix) ? <Suggestions prefix={prefix} onSelect={onLookUp} /> : null;
-});
-
-/**
- * What the field's text leads to before it is submitted: suggestions, wildcard matches or the other VFO. It renders
- * after the frame that shows the keystroke and its prefix answer.
- */
-export function LiveResults({ text, ...props }: LiveResultsProps) {
-  return <ResultsForText text={useDeferredValue(text)} {...props} />;
 }

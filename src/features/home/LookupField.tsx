@@ -1,7 +1,8 @@
-import { useCallback, useLayoutEffect, useRef, type ComponentRef } from 'react';
+import { useCallback, useRef, type ComponentRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { CallsignField } from '../../ui/CallsignField';
-import { useToneColor } from '../../ui/tone';
+import { useToneStyle } from '../../ui/tone';
 import { FieldButtons } from './FieldButtons';
 
 /** A longer text gets a smaller font, so that a compound callsign stays in view on a narrow phone. */
@@ -21,14 +22,9 @@ interface LookupFieldProps {
 
 export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange }: LookupFieldProps) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const accentColor = useToneColor('accent');
+  const accentStyle = useToneStyle('accent');
 
-  const textRef = useRef(text);
-  useLayoutEffect(() => {
-    textRef.current = text;
-  }, [text]);
-
-  const submitText = useCallback(() => onSubmit(textRef.current), [onSubmit]);
+  const submitText = useLatestCallback(() => onSubmit(text));
   const clearText = useCallback(() => {
     onChangeText('');
     inputRef.current?.focus();
@@ -41,7 +37,7 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
       isLabelHidden
       placeholder="Callsign"
       variant={selectTextVariant(text.length)}
-      style={[styles.input, { color: accentColor }]}
+      style={[styles.input, accentStyle]}
       value={text}
       error={error}
       onChangeText={onChangeText}

@@ -6,8 +6,10 @@ import {
 } from '@callsign-lookup/core';
 import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useDeviceStore, useSetting } from '../../store/hooks';
-import { AppText } from '../../ui/AppText';
+import { Deferred } from '../../ui/Deferred';
+import { layout } from '../../ui/layout';
 import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 import { BORDER_RADIUS, colors, spacing } from '../../ui/tokens';
 import { AccentProvider } from '../../ui/tone';
@@ -15,7 +17,7 @@ import { useAppNavigation } from '../routes';
 import { InputCorrections } from './InputCorrections';
 import { LiveResults } from './LiveResults';
 import { LookupField } from './LookupField';
-import { PrefixReadout } from './PrefixReadout';
+import { FieldHint, PrefixReadout } from './PrefixReadout';
 import { VfoControl } from './VfoControl';
 
 const HINTS: Record<LookupMode, string> = {
@@ -73,11 +75,18 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
     [lookUpCallsign, mode],
   );
 
-  const hint = (
-    <AppText variant="small" tone="muted">
-      {HINTS[mode]}
-    </AppText>
-  );
+  const submitTextInDx = useLatestCallback(() => {
+    selectMode('DX');
+    submitText(text);
+  });
+
+  const hasReadout = error === null && !isCallsignPattern(text);
+  const readout =
+    hasBeenFocused || text !== '' ? (
+      <PrefixReadout text={text} hint={HINTS[mode]} />
+    ) : (
+      <FieldHint text={HINTS[mode]} />
+    );
   return (
     <AccentProvider mode={mode}>
       <View style={styles.panel}>
@@ -90,14 +99,20 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
             onSubmit={submitText}
             onFocusChange={changeFocus}
           />
-          {error === null && !isCallsignPattern(text) && (
-            <View style={styles.readout}>
-              {hasBeenFocused || text !== '' ? <PrefixReadout text={text} fallback={hint} /> : hint}
-            </View>
-          )}
+          <View style={hasReadout ? styles.readout : layout.hidden}>
+            <Deferred>{hasReadout && readout}</Deferred>
+          </View>
         </View>
         {error !== null && <InputCorrections text={text} onSelect={lookUpCallsign} />}
-        <LiveResults text={text} mode={mode} onModeChange={selectMode} onLookUp={lookUpCallsign} />
+        <Deferred>
+          <LiveResults
+            text={text}
+            mode={mode}
+            onModeChange={selectMode}
+            onLookUp={lookUpCallsign}
+            onSubmitInDx={submitTextInDx}
+          />
+        </Deferred>
       </View>
     </AccentProvider>
   );
@@ -107,5 +122,5 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   display: { backgroundColor: colors.raised, borderRadius: BORDER_RADIUS },
   // The minimum is the height of a prefix answer, so that nothing below moves when one replaces the hint.
-  readout: { minHeight: 68, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: 6 },
+  readout: { minHeight: 68, justifyContent: 'center', marginHorizontal: spacing.md, paddingVertical: 6 },
 });

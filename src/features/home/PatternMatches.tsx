@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 import { useAppConfig } from '../../api/AppConfig';
 import { fetchMatches } from '../../api/server/match';
 import { useIsOnline } from '../../platform/useIsOnline';
@@ -16,12 +17,14 @@ export function PatternMatches({ pattern }: { pattern: string }) {
   const { serverUrl } = useAppConfig();
   const isOnline = useIsOnline();
   const openLicense = useOpenLicense();
-  const { data, error, isFetching, refetch } = useQuery({
+  const query = useQuery({
     ...LICENSE_QUERY_OPTIONS,
     queryKey: ['match', pattern],
     queryFn: ({ signal }) => fetchMatches(serverUrl, pattern, signal),
     enabled: useDebouncedValue(pattern) === pattern && isOnline,
   });
+  // A keystroke interrupts the rendering of an answer.
+  const { data, error, isFetching, refetch } = useDeferredValue(query);
 
   if (!data) {
     const hasFailed = (error !== null || !isOnline) && !isFetching;

@@ -1,4 +1,6 @@
+import { formatQuantity } from '@callsign-lookup/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 import { useAppConfig } from '../../api/AppConfig';
 import { ServerError } from '../../api/server/requestServer';
 import { fetchSuggestions } from '../../api/server/suggest';
@@ -11,7 +13,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 export function Suggestions({ prefix, onSelect }: { prefix: string; onSelect: (callsign: string) => void }) {
   const { serverUrl } = useAppConfig();
   const isOnline = useIsOnline();
-  const { data, error, isPlaceholderData } = useQuery({
+  const query = useQuery({
     ...LICENSE_QUERY_OPTIONS,
     queryKey: ['suggest', prefix],
     queryFn: ({ signal }) => fetchSuggestions(serverUrl, prefix, signal),
@@ -19,6 +21,8 @@ export function Suggestions({ prefix, onSelect }: { prefix: string; onSelect: (c
     // Until the answer arrives, the rows of the previous prefix that still match stay in position.
     placeholderData: keepPreviousData,
   });
+  // A keystroke interrupts the rendering of an answer.
+  const { data, error, isPlaceholderData } = useDeferredValue(query);
 
   if (!isOnline) return null;
   // A refusal by the server is reported. A timeout or a network error clears the list silently.
@@ -29,11 +33,10 @@ export function Suggestions({ prefix, onSelect }: { prefix: string; onSelect: (c
   if (licenses.length === 0) {
     return isPlaceholderData ? null : <StatusText text="No active US license starts like this" />;
   }
-  const announcement = `${licenses.length} ${licenses.length === 1 ? 'suggestion' : 'suggestions'}`;
   return (
     <LicenseList
       title="Suggestions"
-      announcement={isPlaceholderData ? null : announcement}
+      announcement={isPlaceholderData ? null : formatQuantity(licenses.length, 'suggestion')}
       licenses={licenses}
       onSelect={onSelect}
     />

@@ -2,6 +2,7 @@ import { parseLocatorInput } from '@callsign-lookup/core';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../ui/Button';
 import { CallsignField } from '../../ui/CallsignField';
 import { IconButton } from '../../ui/IconButton';
@@ -34,9 +35,9 @@ export function GridField({ grid, onChange, ...fieldProps }: GridFieldProps) {
     return true;
   }
 
-  function submitAndDismissKeyboard(): void {
+  const submitAndDismissKeyboard = useLatestCallback(() => {
     if (submitText()) Keyboard.dismiss();
-  }
+  });
 
   return (
     <CallsignField

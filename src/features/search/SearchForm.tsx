@@ -2,9 +2,11 @@ import { OPERATOR_CLASSES, searchQuerySchema, US_STATES, type SearchQuery } from
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { z } from 'zod';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { layout } from '../../ui/layout';
 import { SelectField } from '../../ui/SelectField';
 import { TextField } from '../../ui/TextField';
@@ -30,12 +32,12 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
   const formError = errors?.formErrors[0];
   useAnnouncement(formError);
 
-  function submitForm() {
+  const submitForm = useLatestCallback(() => {
     const result = searchQuerySchema.safeParse(values);
     setErrors(result.success ? null : z.flattenError(result.error));
     Keyboard.dismiss();
     if (result.success) onSearch(result.data);
-  }
+  });
 
   function clearForm() {
     setValues(EMPTY_VALUES);
@@ -70,19 +72,21 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
           <TextField label="ZIP" inputMode="numeric" {...getTextProps('zip')} />
         </View>
       </View>
-      <SelectField label="State" options={STATE_OPTIONS} {...getSelectProps('state')} />
-      <SelectField label="Class" options={CLASS_OPTIONS} {...getSelectProps('operClass')} />
-      {formError !== undefined && <AppText tone="error">{formError}</AppText>}
-      <View style={styles.fieldRow}>
-        <Button
-          variant="primary"
-          icon={Search}
-          label="Search"
-          style={styles.searchButton}
-          onPress={submitForm}
-        />
-        <Button label="Clear" onPress={clearForm} />
-      </View>
+      <Deferred>
+        <SelectField label="State" options={STATE_OPTIONS} {...getSelectProps('state')} />
+        <SelectField label="Class" options={CLASS_OPTIONS} {...getSelectProps('operClass')} />
+        {formError !== undefined && <AppText tone="error">{formError}</AppText>}
+        <View style={styles.fieldRow}>
+          <Button
+            variant="primary"
+            icon={Search}
+            label="Search"
+            style={styles.searchButton}
+            onPress={submitForm}
+          />
+          <Button label="Clear" onPress={clearForm} />
+        </View>
+      </Deferred>
     </View>
   );
 }

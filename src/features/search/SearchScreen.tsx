@@ -41,7 +41,7 @@ export function SearchScreen() {
         />
       </View>
       {PANELS.map(({ value, element }) => (
-        <View key={value} style={value === selectedPanel ? layout.fill : styles.hidden}>
+        <View key={value} style={value === selectedPanel ? layout.fill : layout.hidden}>
           {mountedPanels.includes(value) && element}
         </View>
       ))}
@@ -49,4 +49,4 @@ export function SearchScreen() {
   );
 }
 
-const styles = StyleSheet.create({ selector: { paddingBottom: spacing.sm }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ selector: { paddingBottom: spacing.sm } });

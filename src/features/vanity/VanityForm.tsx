@@ -1,9 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ComponentRef } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../ui/Button';
 import { CallsignField } from '../../ui/CallsignField';
 import { CallsignText } from '../../ui/CallsignText';
+import { Deferred } from '../../ui/Deferred';
 import { fieldStyles } from '../../ui/fieldStyles';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
@@ -39,6 +41,8 @@ export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
     onInput(input);
   }
 
+  const submitTypedText = useLatestCallback(() => submitText(text));
+
   function clearText() {
     editText('');
     fieldRef.current?.focus();
@@ -61,7 +65,7 @@ export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
         submitBehavior="submit"
         accessory={text !== '' && <IconButton icon={X} label="Clear" tone="muted" onPress={clearText} />}
         onChangeText={editText}
-        onSubmitEditing={() => submitText(text)}
+        onSubmitEditing={submitTypedText}
       />
       {invalidInput !== null && invalidInput.suggestions.length > 0 && (
         <View style={[layout.wrappingRow, styles.buttons]}>
@@ -76,10 +80,12 @@ export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
           ))}
         </View>
       )}
-      <View style={[layout.wrappingRow, styles.buttons]}>
-        <Button variant="primary" label="Check" style={styles.button} onPress={() => submitText(text)} />
-        <Button label="Browse by format" style={styles.button} onPress={openDialog} />
-      </View>
+      <Deferred>
+        <View style={[layout.wrappingRow, styles.buttons]}>
+          <Button variant="primary" label="Check" style={styles.button} onPress={submitTypedText} />
+          <Button label="Browse by format" style={styles.button} onPress={openDialog} />
+        </View>
+      </Deferred>
       {isDialogOpen && <FormatDialog onSubmit={submitText} onClose={() => setIsDialogOpen(false)} />}
     </View>
   );

@@ -1,0 +1,45 @@
+import { expect, getVisibleText, openTab, test } from './support';
+
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+/** Types the last character of `text` and presses the button in one task, before any deferred render can commit. */
+async function typeAndPressAtOnce(page, fieldName, text, buttonName) {
+  await getField(page, fieldName).fill(text.slice(0, -1));
+  await page.getByRole('button', { name: buttonName, exact: true }).evaluate((button, character) => {
+    document.execCommand('insertText', false, character);
+    button.click();
+  }, text.at(-1));
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('lower-case letters are inserted at the caret', async ({ page }) => {
+  const field = getField(page, 'Callsign');
+  await field.pressSequentially('k1c');
+  await field.press('ArrowLeft');
+  await page.keyboard.type('ab');
+  await expect(field).toHaveValue('K1ABC');
+});
+
+for (const buttonName of ['Look up', 'Look up in VFO B (DX)']) {
+  test(`"${buttonName}" uses a character that was typed just before the press`, async ({ page }) => {
+    await typeAndPressAtOnce(page, 'Callsign', 'G4XYZ', buttonName);
+    await expect(getVisibleText(page, 'Golf Four X-ray Yankee Zulu')).toBeVisible();
+  });
+}
+
+test('the other forms use a character that was typed just before the press', async ({ page }) => {
+  await openTab(page, 'Search');
+  const searchRequest = page.waitForRequest(/\/search\?/);
+  await typeAndPressAtOnce(page, 'Name', 'Smith', 'Search');
+  expect(new URL((await searchRequest).url()).searchParams.get('name')).toMatch(/^smith$/i);
+
+  await page.getByRole('radio', { name: 'Vanity Check' }).click();
+  const historyRequest = page.waitForRequest(/\/licenses\//);
+  await typeAndPressAtOnce(page, 'Vanity call or pattern', 'W1AW', 'Check');
+  expect((await historyRequest).url()).toMatch(/\/W1AW$/);
+
+  await openTab(page, 'Settings');
+  await typeAndPressAtOnce(page, 'My grid square', 'FN31PR', 'Set My grid square');
+  await expect(page.getByText('Measuring from FN31pr.')).toBeVisible();
+});
