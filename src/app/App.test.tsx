@@ -1,4 +1,4 @@
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { createTestPlatform } from '../../test/support/createTestPlatform';
 import { TEST_CONFIG } from '../../test/support/mockServices';
@@ -6,6 +6,8 @@ import { App } from './App';
 import { linking } from './linking';
 
 const getLinkedRoutes = (path) => linking.getStateFromPath(path, linking.config)?.routes;
+
+jest.useFakeTimers();
 
 describe('deep links', () => {
   test.each([
@@ -46,4 +48,20 @@ test('the user is told of unreadable data and of a failed write', async () => {
   };
   fireEvent.press(screen.getByRole('radio', { name: /VFO B/ }));
   expect(await screen.findByText('Your last change could not be saved')).toBeOnTheScreen();
+});
+
+test('hidden tabs render in the background, but not while a text field has the focus', async () => {
+  async function advanceIdleTime() {
+    for (let step = 0; step < 10; step++) await act(() => jest.advanceTimersByTimeAsync(250));
+  }
+  const querySettings = () => screen.queryByText('Data credits', { includeHiddenElements: true });
+  await renderAsync(<App platform={createTestPlatform()} config={TEST_CONFIG} />);
+  fireEvent.press(await screen.findByRole('button', { name: /^Search, tab/ }));
+  fireEvent(screen.getByLabelText('Name'), 'focus');
+  await advanceIdleTime();
+  expect(querySettings()).toBeNull();
+
+  fireEvent(screen.getByLabelText('Name'), 'blur');
+  await advanceIdleTime();
+  expect(querySettings()).not.toBeNull();
 });

@@ -5,7 +5,6 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
-import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
@@ -15,6 +14,7 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Icon } from '../ui/Icon';
 import { accentColors, colors, fontFamilies } from '../ui/tokens';
+import { TypingContext } from '../ui/TypingContext';
 import { renderTabButton } from './renderTabButton';
 import { useBackgroundPreload } from './useBackgroundPreload';
 
@@ -59,28 +59,22 @@ const HIDDEN_TABS = [
 ] as const;
 
 export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
-  const isTyping = useRef(false);
-  const preloadedTabCount = useBackgroundPreload(
-    HIDDEN_TABS.length,
-    () => navigation.isFocused() && !isTyping.current,
-  );
-  const renderHome = useCallback(
-    () => <HomeScreen onFieldFocusChange={(isFocused) => (isTyping.current = isFocused)} />,
-    [],
+  const { preloadedTabCount, pausePreload } = useBackgroundPreload(HIDDEN_TABS.length, () =>
+    navigation.isFocused(),
   );
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Tabs.Screen name="Home" options={HOME_OPTIONS}>
-        {renderHome}
-      </Tabs.Screen>
-      {HIDDEN_TABS.map(({ name, component, options }, index) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{ ...options, lazy: index >= preloadedTabCount }}
-        />
-      ))}
-    </Tabs.Navigator>
+    <TypingContext value={pausePreload}>
+      <Tabs.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Tabs.Screen name="Home" component={HomeScreen} options={HOME_OPTIONS} />
+        {HIDDEN_TABS.map(({ name, component, options }, index) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ ...options, lazy: index >= preloadedTabCount }}
+          />
+        ))}
+      </Tabs.Navigator>
+    </TypingContext>
   );
 }

@@ -1,17 +1,19 @@
-import { startTransition, useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDeviceStore } from '../store/hooks';
 
 const IDLE_CHECK_INTERVAL_MS = 200;
 
 /**
- * While `isIdle` returns true, loads stored rows in short tasks and then counts up to `tabCount`. Each increment is
- * a transition, so that a hidden tab renders interruptibly before its first visit.
+ * While `isOnScreen` returns true, loads stored rows in short tasks and then counts up to `tabCount`. Each increment is
+ * a transition, so that a hidden tab renders interruptibly before its first visit. `pausePreload` returns the function
+ * that ends its pause.
  */
-export function useBackgroundPreload(tabCount: number, isIdle: () => boolean): number {
+export function useBackgroundPreload(tabCount: number, isOnScreen: () => boolean) {
   const { favorites, lookups } = useDeviceStore();
   const [storeSteps] = useState(() => [lookups.pruneRecords(), favorites.preload()]);
   const [preloadedTabCount, setPreloadedTabCount] = useState(0);
-  const checkIsIdle = useEffectEvent(isIdle);
+  const pauseCount = useRef(0);
+  const checkIsIdle = useEffectEvent(() => pauseCount.current === 0 && isOnScreen());
 
   useEffect(() => {
     if (preloadedTabCount === tabCount) return;
@@ -23,5 +25,10 @@ export function useBackgroundPreload(tabCount: number, isIdle: () => boolean): n
     return () => clearTimeout(timer);
   }, [storeSteps, preloadedTabCount, tabCount]);
 
-  return preloadedTabCount;
+  const pausePreload = useCallback(() => {
+    pauseCount.current++;
+    return () => void pauseCount.current--;
+  }, []);
+
+  return { preloadedTabCount, pausePreload };
 }

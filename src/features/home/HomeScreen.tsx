@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
@@ -38,12 +38,9 @@ const HomeContent = memo(function HomeContent({
   );
 });
 
-export function HomeScreen({ onFieldFocusChange }: { onFieldFocusChange?: (isFocused: boolean) => void }) {
+export function HomeScreen() {
   const [isFieldFocused, setIsFieldFocused] = useState(false);
   const [isShort, setIsShort] = useState(false);
-  useEffect(() => {
-    onFieldFocusChange?.(isFieldFocused);
-  }, [onFieldFocusChange, isFieldFocused]);
   const isCompact = isFieldFocused && isShort;
   return (
     <View
