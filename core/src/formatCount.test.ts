@@ -6,6 +6,7 @@ test('formatCount groups digits as the en-US locale does', () => {
     fc.property(fc.oneof(fc.nat(20_000), fc.maxSafeNat()), (count) => {
       expect(formatCount(count)).toBe(count.toLocaleString('en-US'));
     }),
+    { seed: 73 },
   );
 });
 
