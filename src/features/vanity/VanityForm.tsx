@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ComponentRef } from 'react';
+import { startTransition, useRef, useState, type ComponentRef } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../ui/Button';
@@ -30,7 +30,8 @@ export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
 
   function editText(editedText: string) {
     setText(editedText);
-    onInput(null);
+    // Removing a result must not delay the keystroke.
+    startTransition(() => onInput(null));
   }
 
   function submitText(submittedText: string) {
