@@ -6,6 +6,8 @@ const nodeTransform = { '\\.ts$': ['babel-jest', nodeBabelOptions] };
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest kills a worker that takes over 500 ms to exit. Without a limit, a worker grows to 1 GB and can take longer.
+  workerIdleMemoryLimit: '256MB',
   projects: [
     {
       displayName: 'node',
