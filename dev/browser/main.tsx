@@ -4,14 +4,14 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/app/App';
 import { SampleDataFrame } from '../SampleDataFrame';
 import { createBrowserPlatform } from './createBrowserPlatform';
-import { emulateAutoCapitalization } from './emulateAutoCapitalization';
+import { emulatePhoneKeyboard } from './emulatePhoneKeyboard';
 import { PROXY_PATHS } from './proxyPaths';
 
 declare const IS_SAMPLE_DATA: boolean;
 
 // Takes inactive tabs out of the layout, which is the default on phones.
 enableScreens();
-emulateAutoCapitalization();
+emulatePhoneKeyboard();
 
 const app = <App platform={createBrowserPlatform()} config={PROXY_PATHS} />;
 

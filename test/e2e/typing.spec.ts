@@ -43,3 +43,18 @@ test('the other forms use a character that was typed just before the press', asy
   await typeAndPressAtOnce(page, 'My grid square', 'FN31PR', 'Set My grid square');
   await expect(page.getByText('Measuring from FN31pr.')).toBeVisible();
 });
+
+test('controls stay in position during a press on a short screen, where typing hides the title', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const field = getField(page, 'Callsign');
+  await field.fill('JA');
+  await expect(page.getByRole('heading', { name: 'Callsign Lookup' })).toBeHidden();
+  await page.getByRole('button', { name: 'Clear' }).click({ delay: 100 });
+  await expect(field).toHaveValue('');
+
+  await field.fill('W1AW');
+  await page.getByRole('button', { name: /^W 1 A W ARRL/ }).click({ delay: 100 });
+  await expect(getVisibleText(page, 'Whiskey One Alfa Whiskey')).toBeVisible();
+});
