@@ -115,3 +115,19 @@ test("Station Detail's first screenful has the name, location and bearing at 200
   // The browser stores the title in its history.
   expect(await page.title()).toBe('VFO A (US)');
 });
+
+for (const [description, path, location] of [
+  ['a 20-character call', `VP2E/${SAMPLE_CALLSIGNS.person}/QRPP/LGHT?mode=US`, /Anguilla$/],
+  ['a 67-character name', 'PY2XAL', /Campos, Brazil$/],
+  ['the longest name', SAMPLE_CALLSIGNS.longClubName, /^LOS ANGELES, CA$/],
+]) {
+  test(`the first screenful at 200% text also has the location of ${description}`, async ({ page }) => {
+    await page.goto(`/station/${path}`);
+    await expect(page.getByTestId('station-name')).toBeVisible();
+    await expect(getVisibleText(page, 'From this phone')).toBeVisible();
+    await applyLargeText(page);
+    await expect(page.getByRole('heading', { name: /\d{3}°/ })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('station-location').getByText(location)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('station-name')).toBeInViewport({ ratio: 0.4 });
+  });
+}

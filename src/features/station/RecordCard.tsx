@@ -18,7 +18,7 @@ import { formatRecordCredit, listRecordFields } from './recordFields';
 import { getDisplayedCallsign } from './stationCallsign';
 import { useMountStage } from './useMountStage';
 
-/** The other rows are below a phone's first screenful, so they mount after the first paint. */
+/** Under the map, the other rows are at or below the edge of a phone's screen, so they mount after the first paint. */
 const FIRST_FRAME_FIELD_COUNT = 5;
 
 function TrusteeRow({ callsign, name }: NonNullable<LicenseRecord['trustee']>) {

@@ -1,12 +1,12 @@
 import { isUsCallsign } from '@callsign-lookup/core';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useCountryTable } from '../prefix/useCountryTable';
 import { NearMisses } from '../search/NearMisses';
 import { EndedLicenseNotice } from '../vanity/EndedLicenseNotice';
-import { CallsignHeading } from './CallsignHeading';
+import { CallsignHeading, CallsignPhonetics } from './CallsignHeading';
 import { DeferredSections } from './DeferredSections';
 import { locateStation } from './locateStation';
 import { LookupNotice } from './LookupNotice';
@@ -14,15 +14,19 @@ import { getVisibleRecord } from './lookupResult';
 import { PathPanel } from './PathPanel';
 import { RecordCard } from './RecordCard';
 import { resolveStationPrefix } from './resolveStationPrefix';
+import { StationBadges } from './StationBadges';
 import { getDisplayedCallsign } from './stationCallsign';
 import { StationIdentity } from './StationIdentity';
 import { StationLocation } from './StationLocation';
 import type { StationQuery } from './stationQuery';
 import { useLookupPersistence } from './useLookupPersistence';
-import { useOffscreenBearing } from './useOffscreenBearing';
 import { useStationHeader } from './useStationHeader';
 import { useStationLookup } from './useStationLookup';
 import { useStructuralSharing } from './useStructuralSharing';
+import { useSummaryLayout } from './useSummaryLayout';
+
+/** At the largest text size, a longer name fills a small phone's first screenful. */
+const MAX_LEADING_NAME_LENGTH = 70;
 
 export function StationDetail({ query }: { query: StationQuery }) {
   const lookup = useStationLookup(query);
@@ -42,7 +46,7 @@ export function StationDetail({ query }: { query: StationQuery }) {
   const stationPosition = useStructuralSharing(
     locateStation({ isAwayFromHome, record, prefixInfo: prefix.info, typedGrid }),
   );
-  const { offscreenBearing, updateHeight } = useOffscreenBearing(stationPosition);
+  const { offscreenBearing, isSummaryTall, updateHeight } = useSummaryLayout(stationPosition);
   const scrollProps = useStationHeader(query, record, offscreenBearing);
 
   // Content that a prompt answer would replace at once is not shown, because it would only flicker.
@@ -50,22 +54,32 @@ export function StationDetail({ query }: { query: StationQuery }) {
   const isStoredRecord = result.status !== 'found' && result.fallback?.source === 'device';
   const isAwaitingRecord = result.status === 'loading' && !record;
   const isLicenseMissing = mode === 'US' && (result.status === 'notFound' || (!record && !isAwaitingRecord));
+  const isLocationFirst = isSummaryTall && (record?.name?.length ?? 0) > MAX_LEADING_NAME_LENGTH;
+  const phonetics = <CallsignPhonetics callsign={callsign} />;
+  const badges = record && (
+    <StationBadges query={query} record={record} isStoredRecord={isStoredRecord && !isAnswerImminent} />
+  );
   return (
     <ScrollContent {...scrollProps} onLayout={(event) => updateHeight('viewport', event)}>
       <View style={layout.stack} onLayout={(event) => updateHeight('summary', event)}>
-        <CallsignHeading callsign={callsign} />
+        <View>
+          <CallsignHeading callsign={callsign} />
+          {!isSummaryTall && phonetics}
+        </View>
         <LookupNotice query={query} lookup={lookup} />
-        {record && (
-          <StationIdentity
-            query={query}
-            record={record}
-            isStoredRecord={isStoredRecord && !isAnswerImminent}
+        <View style={[layout.stack, isLocationFirst && styles.reversed]}>
+          {record && (
+            <StationIdentity query={query} record={record}>
+              {!isSummaryTall && badges}
+            </StationIdentity>
+          )}
+          <StationLocation
+            {...{ query, record, prefix, stationPosition, typedGrid }}
+            onTypedGridChange={setTypedGrid}
           />
-        )}
-        <StationLocation
-          {...{ query, record, prefix, stationPosition, typedGrid }}
-          onTypedGridChange={setTypedGrid}
-        />
+        </View>
+        {isSummaryTall && badges}
+        {isSummaryTall && phonetics}
       </View>
       <PathPanel stationPosition={stationPosition} isProvisional={isAwaitingRecord} />
       {isLicenseMissing && isUsCallsign(baseCallsign) && <EndedLicenseNotice callsign={baseCallsign} />}
@@ -76,3 +90,5 @@ export function StationDetail({ query }: { query: StationQuery }) {
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({ reversed: { flexDirection: 'column-reverse' } });

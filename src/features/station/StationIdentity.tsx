@@ -1,21 +1,14 @@
 import {
-  DAY_MS,
-  formatCalendarDate,
   formatCurrentLocation,
-  formatUtcDateTime,
-  isDxRecord,
   spellCallsign,
   type ParsedCallsign,
   type StationRecord,
 } from '@callsign-lookup/core';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCurrentMinute } from '../../platform/useCurrentMinute';
 import { AppText } from '../../ui/AppText';
-import { Badge } from '../../ui/Badge';
 import { layout } from '../../ui/layout';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { LicenseTermBadge } from '../vanity/LicenseTermBadge';
-import { formatLicenseClass } from './recordFields';
 import { isFormerCallsign } from './stationCallsign';
 
 /** A longer name gets a smaller font, so that the heading and the distance stay in the first screenful. */
@@ -24,7 +17,8 @@ const MAX_TITLE_LENGTH = 48;
 interface StationIdentityProps {
   query: ParsedCallsign;
   record: StationRecord;
-  isStoredRecord: boolean;
+  /** Rendered under the name. */
+  children: ReactNode;
 }
 
 /** Says whose record is shown when its callsign differs from the query. */
@@ -39,16 +33,9 @@ function describeHolder(
     : `Holder of ${callsign}${query.isAwayFromHome ? ', away from home' : ''}`;
 }
 
-function listBadgeLabels({ isAwayFromHome }: ParsedCallsign, record: StationRecord): string[] {
-  if (!isDxRecord(record)) return [formatLicenseClass(record) ?? []].flat();
-  return isAwayFromHome || record.cqZone === 0 ? [] : [`CQ ${record.cqZone}`, `ITU ${record.ituZone}`];
-}
-
-/** Who the station is, and how current that record is. */
-export function StationIdentity({ query, record, isStoredRecord }: StationIdentityProps) {
+/** Who the station is. */
+export function StationIdentity({ query, record, children }: StationIdentityProps) {
   const name = record.name || 'Name not listed';
-  // While the callbook is down, the server answers from its own older cache.
-  const isOlderThanOneDay = useCurrentMinute() - record.fetchedAt > DAY_MS;
   const location = formatCurrentLocation(query.callsign, record);
   useAnnouncement([spellCallsign(record.callsign), name, location].filter(Boolean).join(', '));
   return (
@@ -70,18 +57,7 @@ export function StationIdentity({ query, record, isStoredRecord }: StationIdenti
           {describeHolder(query, record, String)}
         </AppText>
       )}
-      <View style={layout.wrappingRow}>
-        {listBadgeLabels(query, record).map((label) => (
-          <Badge key={label} label={label} />
-        ))}
-        {!isDxRecord(record) && <LicenseTermBadge isInline expiryDate={record.expiryDate} />}
-        {!isDxRecord(record) && record.sourceDate !== null && (
-          <Badge tone="warning" label={`FCC data ${formatCalendarDate(record.sourceDate)}`} />
-        )}
-        {(isStoredRecord || isOlderThanOneDay) && (
-          <Badge tone="warning" label={`Cached ${formatUtcDateTime(record.fetchedAt)}`} />
-        )}
-      </View>
+      {children}
     </View>
   );
 }

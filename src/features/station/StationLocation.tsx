@@ -90,6 +90,6 @@ export const StationLocation = memo(function StationLocation({
 });
 
 const styles = StyleSheet.create({
-  description: { flexBasis: '52%', flexGrow: 1, flexShrink: 1 },
+  description: { flexBasis: '59%', flexGrow: 1, flexShrink: 1 },
   gridButton: { paddingHorizontal: spacing.sm, borderColor: colors.controlBorder },
 });
