@@ -2,13 +2,16 @@ import { expect, getVisibleText, openTab, test } from './support';
 
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
+/** Runs in the page. */
+function insertTextAndPress(button, text) {
+  document.execCommand('insertText', false, text);
+  button.click();
+}
+
 /** Types the last character of `text` and presses the button in one task, before any deferred render can commit. */
-async function typeAndPressAtOnce(page, fieldName, text, buttonName) {
+async function typeAndPressInOneTask(page, fieldName, text, buttonName) {
   await getField(page, fieldName).fill(text.slice(0, -1));
-  await page.getByRole('button', { name: buttonName, exact: true }).evaluate((button, character) => {
-    document.execCommand('insertText', false, character);
-    button.click();
-  }, text.at(-1));
+  await page.getByRole('button', { name: buttonName, exact: true }).evaluate(insertTextAndPress, text.at(-1));
 }
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -23,7 +26,7 @@ test('lower-case letters are inserted at the caret', async ({ page }) => {
 
 for (const buttonName of ['Look up', 'Look up in VFO B (DX)']) {
   test(`"${buttonName}" uses a character that was typed just before the press`, async ({ page }) => {
-    await typeAndPressAtOnce(page, 'Callsign', 'G4XYZ', buttonName);
+    await typeAndPressInOneTask(page, 'Callsign', 'G4XYZ', buttonName);
     await expect(getVisibleText(page, 'Golf Four X-ray Yankee Zulu')).toBeVisible();
   });
 }
@@ -31,16 +34,16 @@ for (const buttonName of ['Look up', 'Look up in VFO B (DX)']) {
 test('the other forms use a character that was typed just before the press', async ({ page }) => {
   await openTab(page, 'Search');
   const searchRequest = page.waitForRequest(/\/search\?/);
-  await typeAndPressAtOnce(page, 'Name', 'Smith', 'Search');
+  await typeAndPressInOneTask(page, 'Name', 'Smith', 'Search');
   expect(new URL((await searchRequest).url()).searchParams.get('name')).toMatch(/^smith$/i);
 
   await page.getByRole('radio', { name: 'Vanity Check' }).click();
   const historyRequest = page.waitForRequest(/\/licenses\//);
-  await typeAndPressAtOnce(page, 'Vanity call or pattern', 'W1AW', 'Check');
+  await typeAndPressInOneTask(page, 'Vanity call or pattern', 'W1AW', 'Check');
   expect((await historyRequest).url()).toMatch(/\/W1AW$/);
 
   await openTab(page, 'Settings');
-  await typeAndPressAtOnce(page, 'My grid square', 'FN31PR', 'Set My grid square');
+  await typeAndPressInOneTask(page, 'My grid square', 'FN31PR', 'Set My grid square');
   await expect(page.getByText('Measuring from FN31pr.')).toBeVisible();
 });
 
@@ -57,4 +60,15 @@ test('controls stay in position during a press on a short screen, where typing h
   await field.fill('W1AW');
   await page.getByRole('button', { name: /^W 1 A W ARRL/ }).click({ delay: 100 });
   await expect(getVisibleText(page, 'Whiskey One Alfa Whiskey')).toBeVisible();
+});
+
+test('a press that follows the first edit of the saved grid does not erase it', async ({ page }) => {
+  await openTab(page, 'Settings');
+  const field = getField(page, 'My grid square');
+  await field.fill('FN31');
+  await field.press('Enter');
+  await field.press('End');
+  await page.getByRole('button', { name: 'Clear My grid square' }).evaluate(insertTextAndPress, 'PR');
+  await expect(page.getByRole('button', { name: 'Set My grid square' })).toBeVisible();
+  await expect(field).toHaveValue('FN31PR');
 });

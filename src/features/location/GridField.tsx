@@ -39,6 +39,11 @@ export function GridField({ grid, onChange, ...fieldProps }: GridFieldProps) {
     if (submitText()) Keyboard.dismiss();
   });
 
+  // The deferred accessory still shows Clear for one frame after the first edit.
+  const clearGrid = useLatestCallback(() => {
+    if (!draft) commitGrid(null);
+  });
+
   return (
     <CallsignField
       variant="callsign"
@@ -58,9 +63,7 @@ export function GridField({ grid, onChange, ...fieldProps }: GridFieldProps) {
             onPress={submitAndDismissKeyboard}
           />
         ) : (
-          grid !== null && (
-            <IconButton icon={X} label={`Clear ${fieldProps.label}`} onPress={() => commitGrid(null)} />
-          )
+          grid !== null && <IconButton icon={X} label={`Clear ${fieldProps.label}`} onPress={clearGrid} />
         )
       }
       {...fieldProps}
