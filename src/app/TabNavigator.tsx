@@ -14,7 +14,7 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Icon } from '../ui/Icon';
 import { accentColors, colors, fontFamilies } from '../ui/tokens';
-import { TypingContext } from '../ui/TypingContext';
+import { FieldFocusContext } from '../ui/FieldFocusContext';
 import { renderTabButton } from './renderTabButton';
 import { useBackgroundPreload } from './useBackgroundPreload';
 
@@ -63,7 +63,7 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
     navigation.isFocused(),
   );
   return (
-    <TypingContext value={pausePreload}>
+    <FieldFocusContext value={pausePreload}>
       <Tabs.Navigator screenOptions={SCREEN_OPTIONS}>
         <Tabs.Screen name="Home" component={HomeScreen} options={HOME_OPTIONS} />
         {HIDDEN_TABS.map(({ name, component, options }, index) => (
@@ -75,6 +75,6 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
           />
         ))}
       </Tabs.Navigator>
-    </TypingContext>
+    </FieldFocusContext>
   );
 }

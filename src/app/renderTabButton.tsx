@@ -1,7 +1,8 @@
 import type { BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../ui/Touchable';
 
-/** Dims when pressed, as other controls do. The navigator's own button runs an animation that has no visible effect. */
+/** Dims when pressed, as other controls do. The navigator's own button shows a press only on Android. */
 export function renderTabButton(props: BottomTabBarButtonProps) {
   return (
     <Touchable
@@ -10,10 +11,14 @@ export function renderTabButton(props: BottomTabBarButtonProps) {
       aria-selected={props['aria-selected']}
       accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
       accessibilityShowsLargeContentViewer={props.accessibilityShowsLargeContentViewer}
-      style={props.style}
+      android_ripple={props.android_ripple}
+      style={[styles.button, props.style]}
       onPress={props.onPress}
     >
       {props.children}
     </Touchable>
   );
 }
+
+// On an iPad, this cursor enables the pointer's hover effect.
+const styles = StyleSheet.create({ button: { cursor: 'pointer' } });

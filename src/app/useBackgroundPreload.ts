@@ -4,16 +4,16 @@ import { useDeviceStore } from '../store/hooks';
 const IDLE_CHECK_INTERVAL_MS = 200;
 
 /**
- * While `isOnScreen` returns true, loads stored rows in short tasks and then counts up to `tabCount`. Each increment is
+ * While `isScreenFocused` returns true, loads stored rows in short tasks and then counts up to `tabCount`. Each increment is
  * a transition, so that a hidden tab renders interruptibly before its first visit. `pausePreload` returns the function
  * that ends its pause.
  */
-export function useBackgroundPreload(tabCount: number, isOnScreen: () => boolean) {
+export function useBackgroundPreload(tabCount: number, isScreenFocused: () => boolean) {
   const { favorites, lookups } = useDeviceStore();
   const [storeSteps] = useState(() => [lookups.pruneRecords(), favorites.preload()]);
   const [preloadedTabCount, setPreloadedTabCount] = useState(0);
   const pauseCount = useRef(0);
-  const checkIsIdle = useEffectEvent(() => pauseCount.current === 0 && isOnScreen());
+  const checkIsIdle = useEffectEvent(() => pauseCount.current === 0 && isScreenFocused());
 
   useEffect(() => {
     if (preloadedTabCount === tabCount) return;

@@ -6,7 +6,7 @@ import { fieldStyles } from './fieldStyles';
 import { layout } from './layout';
 import { colors, getMaxFontSizeMultiplier, MIN_TOUCH_TARGET, typography } from './tokens';
 import { useToneColor } from './tone';
-import { TypingContext } from './TypingContext';
+import { FieldFocusContext } from './FieldFocusContext';
 import { useAnnouncement } from './useAnnouncement';
 
 export type TextFieldProps = ComponentProps<typeof TextInput> & {
@@ -33,8 +33,8 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const reportTyping = useContext(TypingContext);
-  useEffect(() => (isFocused ? reportTyping?.() : undefined), [isFocused, reportTyping]);
+  const reportFocus = useContext(FieldFocusContext);
+  useEffect(() => (isFocused ? reportFocus?.() : undefined), [isFocused, reportFocus]);
   const highlightColor = useToneColor(error ? 'error' : 'accent');
   useAnnouncement(error);
   // A line height shifts the text of a single-line input on iOS, so only the family and size are applied.

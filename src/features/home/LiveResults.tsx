@@ -25,7 +25,7 @@ interface LiveResultsProps {
   onSubmitInDx: () => void;
 }
 
-/** What the field's text leads to before it is submitted: suggestions, wildcard matches or the other VFO. */
+/** Renders the suggestions, the wildcard matches or the button to the other VFO for the unsubmitted `text`. */
 export function LiveResults({ text, mode, onModeChange, onLookUp, onSubmitInDx }: LiveResultsProps) {
   if (isCallsignPattern(text)) {
     const validation = validateCallsignPattern(text);

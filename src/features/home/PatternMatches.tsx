@@ -23,7 +23,7 @@ export function PatternMatches({ pattern }: { pattern: string }) {
     queryFn: ({ signal }) => fetchMatches(serverUrl, pattern, signal),
     enabled: useDebouncedValue(pattern) === pattern && isOnline,
   });
-  // A keystroke interrupts the rendering of an answer.
+  // A keystroke interrupts the rendering of the query result.
   const { data, error, isFetching, refetch } = useDeferredValue(query);
 
   if (!data) {

@@ -21,7 +21,7 @@ export function Suggestions({ prefix, onSelect }: { prefix: string; onSelect: (c
     // Until the answer arrives, the rows of the previous prefix that still match stay in position.
     placeholderData: keepPreviousData,
   });
-  // A keystroke interrupts the rendering of an answer.
+  // A keystroke interrupts the rendering of the query result.
   const { data, error, isPlaceholderData } = useDeferredValue(query);
 
   if (!isOnline) return null;

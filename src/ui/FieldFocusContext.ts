@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
 /** A text field calls the value when it gains the focus, and calls the returned function when it loses the focus. */
-export const TypingContext = createContext<(() => () => void) | null>(null);
+export const FieldFocusContext = createContext<(() => () => void) | null>(null);
