@@ -27,7 +27,9 @@ export function useBackgroundPreload(tabCount: number, isScreenFocused: () => bo
 
   const pausePreload = useCallback(() => {
     pauseCount.current++;
-    return () => void pauseCount.current--;
+    return () => {
+      pauseCount.current--;
+    };
   }, []);
 
   return { preloadedTabCount, pausePreload };

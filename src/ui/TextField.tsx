@@ -1,4 +1,4 @@
-import { useContext, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { memo, useContext, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from './AppText';
 import { Deferred } from './Deferred';
@@ -20,7 +20,7 @@ export type TextFieldProps = ComponentProps<typeof TextInput> & {
   accessory?: ReactNode;
 };
 
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   isLabelHidden = false,
   variant = 'body',
@@ -82,7 +82,7 @@ export function TextField({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The frame's border is the focus indicator.

@@ -45,11 +45,15 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
     onSearch(null);
   }
 
-  const createChangeHandler = (name: FieldName) => (value: string) => {
-    setValues((currentValues) => ({ ...currentValues, [name]: value }));
-    setErrors(null);
-  };
-  const getSelectProps = (name: FieldName) => ({ value: values[name], onChange: createChangeHandler(name) });
+  // Stable handlers, so that a keystroke renders only its own field.
+  const [changeHandlers] = useState(() => {
+    const createHandler = (name: string) => (value: string) => {
+      setValues((currentValues) => ({ ...currentValues, [name]: value }));
+      setErrors(null);
+    };
+    return new Map(Object.keys(EMPTY_VALUES).map((name) => [name, createHandler(name)]));
+  });
+  const getSelectProps = (name: FieldName) => ({ value: values[name], onChange: changeHandlers.get(name)! });
   const getTextProps = (name: FieldName) =>
     ({
       value: values[name],
@@ -57,7 +61,7 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
       autoCapitalize: 'words',
       autoComplete: 'off',
       enterKeyHint: 'search',
-      onChangeText: createChangeHandler(name),
+      onChangeText: changeHandlers.get(name),
       onSubmitEditing: submitForm,
     }) as const;
 
