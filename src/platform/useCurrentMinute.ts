@@ -4,9 +4,18 @@ import { usePlatform } from './PlatformContext';
 
 const POLL_INTERVAL_MS = 5_000;
 
+/** Every list row subscribes, so the subscribers share one timer. */
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
 function subscribeToTimer(listener: () => void): () => void {
-  const timer = setInterval(listener, POLL_INTERVAL_MS);
-  return () => clearInterval(timer);
+  if (listeners.size === 0)
+    timer = setInterval(() => listeners.forEach((notify) => notify()), POLL_INTERVAL_MS);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(timer);
+  };
 }
 
 /** Returns the start of the current minute in epoch milliseconds, and re-renders when it changes. */

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { AppText } from './AppText';
@@ -12,23 +12,36 @@ const DELETION_DISTANCE = 110;
 const SETTLE_DURATION_MS = 160;
 
 interface SwipeToDeleteProps {
+  /** A new value cancels a swipe in progress. */
+  itemId: string;
   onDelete: () => void;
   /** The row must be disabled while `isSwiping`, or a mouse's release at the end of a swipe is also a press. */
   children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Calls `onDelete` after a swipe to the left. The caller supplies an equivalent that needs no gesture. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
+  const swipedItemId = useRef<string>(null);
+  useEffect(() => {
+    if (!isSwiping) return;
+    return () => {
+      translateX.setValue(0);
+      setIsSwiping(false);
+    };
+  }, [itemId, isSwiping, translateX]);
 
   const gesture = usePanGesture({
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: () => setIsSwiping(true),
+    onActivate: () => {
+      swipedItemId.current = itemId;
+      setIsSwiping(true);
+    },
     onUpdate: ({ translationX }) => translateX.setValue(Math.min(0, translationX)),
     onDeactivate: ({ translationX, canceled }) => {
-      const isDeletion = !canceled && translationX <= -DELETION_DISTANCE;
+      const isDeletion = !canceled && swipedItemId.current === itemId && translationX <= -DELETION_DISTANCE;
       Animated.timing(translateX, {
         toValue: isDeletion ? -MAX_CONTENT_WIDTH : 0,
         duration: SETTLE_DURATION_MS,

@@ -1,3 +1,4 @@
+import { createFullStore } from '../support/createFullStore';
 import {
   expect,
   expectNoAccessibilityViolations,
@@ -10,12 +11,13 @@ import {
 
 const EMPTY_FAVORITES_MESSAGE = 'No favorites yet — tap the star on any station';
 
-async function swipeLeft(page, row, distance) {
+async function swipeLeft(page, row, distance, runBeforeRelease) {
   const { x, y, width, height } = await row.boundingBox();
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 8 });
   await expect(getVisibleText(page, 'Delete')).toBeVisible();
+  await runBeforeRelease?.();
   await page.mouse.up();
 }
 
@@ -63,4 +65,27 @@ test('"Clear all" empties the history after a confirmation', async ({ page }) =>
   await expectNoAccessibilityViolations(page);
   await page.getByRole('button', { name: 'Clear history' }).click();
   await expect(getVisibleText(page, 'No lookups yet')).toBeVisible();
+});
+
+test('a swipe is cancelled when the filter gives its row another station', async ({ page }) => {
+  await page.addInitScript(
+    (entries) => entries.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    createFullStore(),
+  );
+  await page.goto('/favorites');
+  const filter = page.getByRole('textbox', { name: 'Filter favorites' });
+  const firstRow = page.getByRole('button', { name: /^W B/ }).first();
+  await filter.fill('WB1');
+  await expect(firstRow).toContainText('WB1QJJ');
+  await swipeLeft(page, firstRow, 240, async () => {
+    await filter.fill('WB2');
+    await expect(firstRow).toContainText('WB2QJJ');
+  });
+  await expect(firstRow).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleText(page, /^Deleted/)).toBeHidden();
+
+  await swipeLeft(page, firstRow, 240);
+  await expect(getVisibleText(page, 'Deleted WB2QJJ')).toBeVisible();
+  await expect(firstRow).toContainText('WB2QJI');
+  await expect(firstRow).toBeInViewport({ ratio: 1 });
 });

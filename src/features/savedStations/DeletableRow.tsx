@@ -10,6 +10,8 @@ import type { TouchableProps } from '../../ui/Touchable';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+export type SavedStation = StationKey & { id: string };
+
 export type SavedStationRowProps<Item> = Omit<TouchableProps, 'children'> & { item: Item };
 
 interface DeletableRowProps<Item> {
@@ -20,7 +22,7 @@ interface DeletableRowProps<Item> {
 }
 
 /** A row with three ways to delete it: a swipe, a screen reader action, and a button in edit mode. */
-function UnmemoizedDeletableRow<Item extends StationKey>({
+function UnmemoizedDeletableRow<Item extends SavedStation>({
   item,
   Row,
   isEditing,
@@ -28,7 +30,7 @@ function UnmemoizedDeletableRow<Item extends StationKey>({
 }: DeletableRowProps<Item>) {
   const deleteItem = () => onDelete(item);
   return (
-    <SwipeToDelete onDelete={deleteItem}>
+    <SwipeToDelete itemId={item.id} onDelete={deleteItem}>
       {(isSwiping) => (
         <View style={layout.row}>
           <Row

@@ -1,11 +1,13 @@
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { layout } from '../../ui/layout';
 import { TabScreen } from '../../ui/TabScreen';
 import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/tokens';
-import { SavedStationRows, type SavedStation, type SavedStationSource } from './SavedStationRows';
+import type { SavedStation } from './DeletableRow';
+import { SavedStationRows, type SavedStationSource } from './SavedStationRows';
 import { UndoBar } from './UndoBar';
 import { useUndoableDeletion, type UndoableCollection } from './useUndoableDeletion';
 
@@ -40,14 +42,16 @@ function UnmemoizedSavedStationList<Item extends SavedStation>({
       title={title}
       accessory={
         hasItems && (
-          <View style={layout.row}>
-            {headerAction}
-            <Button
-              variant="plain"
-              label={isEditing ? 'Done' : 'Edit'}
-              onPress={() => setIsEditing(!isEditing)}
-            />
-          </View>
+          <Deferred>
+            <View style={layout.row}>
+              {headerAction}
+              <Button
+                variant="plain"
+                label={isEditing ? 'Done' : 'Edit'}
+                onPress={() => setIsEditing((wasEditing) => !wasEditing)}
+              />
+            </View>
+          </Deferred>
         )
       }
     >

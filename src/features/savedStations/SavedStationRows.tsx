@@ -1,13 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useEffect, useMemo, useRef, type ComponentType, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import type { StationKey } from '../../store/stationKey';
 import { EmptyState } from '../../ui/EmptyState';
 import { useScrollProps } from '../../ui/ScrollContent';
 import { createItemFilter } from './createItemFilter';
-import { DeletableRow, type SavedStationRowProps } from './DeletableRow';
-
-export type SavedStation = StationKey & { id: string };
+import { DeletableRow, type SavedStation, type SavedStationRowProps } from './DeletableRow';
+import { useRowKeys } from './useRowKeys';
 
 export interface SavedStationSource<Item> {
   /** A deferred value, so that a change made on another screen does not wait for this list to render. */
@@ -43,6 +41,7 @@ function UnmemoizedSavedStationRows<Item extends SavedStation>({
 
   const filterItems = useMemo(() => createItemFilter(getFilterText), [getFilterText]);
   const visibleItems = useMemo(() => filterItems(items, filterText), [filterItems, items, filterText]);
+  const getRowKey = useRowKeys(visibleItems, filterText);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => <DeletableRow {...{ item, Row, isEditing, onDelete }} />,
     [Row, isEditing, onDelete],
@@ -53,6 +52,7 @@ function UnmemoizedSavedStationRows<Item extends SavedStation>({
       {...scrollProps}
       ref={listRef}
       data={visibleItems}
+      keyExtractor={getRowKey}
       renderItem={renderItem}
       windowSize={3}
       maxToRenderPerBatch={4}

@@ -1,8 +1,8 @@
 import { createDeviceStore } from '../../src/store/createDeviceStore';
 import { MAX_HISTORY_ENTRY_COUNT } from '../../src/store/history';
 import { MAX_CACHED_RECORD_COUNT } from '../../src/store/lookupCache';
-import { createMemoryStorage } from '../../test/support/createMemoryStorage';
-import { createLicenseRecord } from '../../test/support/stationRecords';
+import { createMemoryStorage } from './createMemoryStorage';
+import { createLicenseRecord } from './stationRecords';
 
 const FAVORITE_COUNT = 1_000;
 
