@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layout } from './layout';
@@ -12,7 +13,7 @@ const DELETION_DISTANCE = 110;
 const SETTLE_DURATION_MS = 160;
 
 interface SwipeToDeleteProps {
-  /** A new value cancels a swipe in progress. */
+  /** A swipe deletes nothing if this value changes before it ends. */
   itemId: string;
   onDelete: () => void;
   /** The row must be disabled while `isSwiping`, or a mouse's release at the end of a swipe is also a press. */
@@ -24,13 +25,21 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
   const swipedItemId = useRef<string>(null);
-  useEffect(() => {
-    if (!isSwiping) return;
-    return () => {
+  const hasDeleted = useRef(false);
+
+  const finishSwipe = useLatestCallback((isDeletion: boolean) => {
+    hasDeleted.current = isDeletion && swipedItemId.current === itemId;
+    if (hasDeleted.current) {
+      onDelete();
+    } else {
       translateX.setValue(0);
       setIsSwiping(false);
-    };
-  }, [itemId, isSwiping, translateX]);
+    }
+  });
+  // A row that gets another item instead of unmounting after a deletion returns to its position.
+  useEffect(() => {
+    if (hasDeleted.current) finishSwipe(false);
+  }, [itemId, finishSwipe]);
 
   const gesture = usePanGesture({
     activeOffsetX: -ACTIVATION_DISTANCE,
@@ -41,12 +50,12 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     },
     onUpdate: ({ translationX }) => translateX.setValue(Math.min(0, translationX)),
     onDeactivate: ({ translationX, canceled }) => {
-      const isDeletion = !canceled && swipedItemId.current === itemId && translationX <= -DELETION_DISTANCE;
+      const isDeletion = !canceled && translationX <= -DELETION_DISTANCE;
       Animated.timing(translateX, {
         toValue: isDeletion ? -MAX_CONTENT_WIDTH : 0,
         duration: SETTLE_DURATION_MS,
         useNativeDriver: false,
-      }).start(() => (isDeletion ? onDelete() : setIsSwiping(false)));
+      }).start(() => finishSwipe(isDeletion));
     },
   });
 

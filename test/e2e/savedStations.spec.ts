@@ -81,6 +81,7 @@ test('a swipe is cancelled when the filter gives its row another station', async
     await filter.fill('WB2');
     await expect(firstRow).toContainText('WB2QJJ');
   });
+  await expect(firstRow).toBeEnabled();
   await expect(firstRow).toBeInViewport({ ratio: 1 });
   await expect(getVisibleText(page, /^Deleted/)).toBeHidden();
 
