@@ -1,5 +1,5 @@
 /**
- * A phone's keyboard types capitals in a field with `autocapitalize="characters"`. A hardware keyboard ignores that
+ * A phone's keyboard types upper case in a field with `autocapitalize="characters"`. A hardware keyboard ignores that
  * attribute, and a browser moves the caret to the end when the app replaces a field's text.
  */
 function capitalizeInput(event: InputEvent): void {

@@ -66,7 +66,7 @@ const PrefixAnswer = memo(function PrefixAnswer({
 
 /**
  * The entity, continent and zones of the text being typed, or `hint` while its prefix is unresolved. Both stay mounted,
- * so that the first keystroke only exchanges two styles.
+ * so that the first keystroke only toggles their visibility.
  */
 export function PrefixReadout({ text, hint }: { text: string; hint: string }) {
   const countryTable = useCountryTable();

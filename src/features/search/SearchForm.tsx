@@ -47,13 +47,19 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
 
   // Stable handlers, so that a keystroke renders only its own field.
   const [changeHandlers] = useState(() => {
-    const createHandler = (name: string) => (value: string) => {
+    const createHandler = (name: FieldName) => (value: string) => {
       setValues((currentValues) => ({ ...currentValues, [name]: value }));
       setErrors(null);
     };
-    return new Map(Object.keys(EMPTY_VALUES).map((name) => [name, createHandler(name)]));
+    return {
+      name: createHandler('name'),
+      city: createHandler('city'),
+      state: createHandler('state'),
+      zip: createHandler('zip'),
+      operClass: createHandler('operClass'),
+    };
   });
-  const getSelectProps = (name: FieldName) => ({ value: values[name], onChange: changeHandlers.get(name)! });
+  const getSelectProps = (name: FieldName) => ({ value: values[name], onChange: changeHandlers[name] });
   const getTextProps = (name: FieldName) =>
     ({
       value: values[name],
@@ -61,7 +67,7 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
       autoCapitalize: 'words',
       autoComplete: 'off',
       enterKeyHint: 'search',
-      onChangeText: changeHandlers.get(name),
+      onChangeText: changeHandlers[name],
       onSubmitEditing: submitForm,
     }) as const;
 

@@ -33,7 +33,7 @@ function describeHolder(
     : `Holder of ${callsign}${query.isAwayFromHome ? ', away from home' : ''}`;
 }
 
-/** Who the station is. */
+/** The holder's name, with a note when the callsign of `record` differs from that of `query`. */
 export function StationIdentity({ query, record, children }: StationIdentityProps) {
   const name = record.name || 'Name not listed';
   const location = formatCurrentLocation(query.callsign, record);
