@@ -58,8 +58,10 @@ const HIDDEN_TABS = [
   { name: 'Settings', component: SettingsScreen, options: createTabOptions(SlidersHorizontal) },
 ] as const;
 
+const HIDDEN_TAB_NAMES = HIDDEN_TABS.map(({ name }) => name);
+
 export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
-  const { preloadedTabCount, pausePreload } = useBackgroundPreload(HIDDEN_TABS.length, () =>
+  const { preloadedTabCount, pausePreload } = useBackgroundPreload(HIDDEN_TAB_NAMES, () =>
     navigation.isFocused(),
   );
   return (
