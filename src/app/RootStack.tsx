@@ -9,6 +9,7 @@ import { useCountryTableRefresh } from '../features/prefix/useCountryTableRefres
 import { PropagationGuideScreen } from '../features/propagation/PropagationGuideScreen';
 import { usePropagationAutoRefresh } from '../features/propagation/usePropagationRefresh';
 import type { StackParams } from '../features/routes';
+import { StationPreloadProvider } from '../features/station/StationPreloadProvider';
 import { getStationOptions, StationScreen } from '../features/station/StationScreen';
 import { CallsignResearchScreen } from '../features/vanity/CallsignResearchScreen';
 import { fontFamilies } from '../ui/tokens';
@@ -30,7 +31,11 @@ export function RootStack() {
   const { left, right } = useSafeAreaInsets();
   return (
     <Stack.Navigator
-      screenOptions={{ ...SCREEN_OPTIONS, contentStyle: { paddingLeft: left, paddingRight: right } }}
+      layout={(props) => <StationPreloadProvider {...props} />}
+      screenOptions={{
+        ...SCREEN_OPTIONS,
+        contentStyle: { paddingLeft: left, paddingRight: right },
+      }}
     >
       <Stack.Screen
         name="Tabs"

@@ -6,9 +6,11 @@ import {
   validateCallsignPattern,
   type LookupMode,
 } from '@callsign-lookup/core';
+import { useEffect } from 'react';
 import { Button } from '../../ui/Button';
 import { AccentProvider } from '../../ui/tone';
 import { VFO_LABELS } from '../station/lookupMessages';
+import { useStationPreload } from '../station/useStationPreload';
 import { PatternMatches } from './PatternMatches';
 import { Suggestions } from './Suggestions';
 
@@ -27,6 +29,10 @@ interface LiveResultsProps {
 
 /** Renders the suggestions, the wildcard matches or the button to the other VFO for the unsubmitted `text`. */
 export function LiveResults({ text, mode, onModeChange, onLookUp, onSubmitInDx }: LiveResultsProps) {
+  const preloadStation = useStationPreload(text, mode);
+  const preloadDxStation = useStationPreload(text, 'DX');
+  useEffect(preloadStation, [preloadStation]);
+
   if (isCallsignPattern(text)) {
     const validation = validateCallsignPattern(text);
     if (!validation.isValid) return null;
@@ -39,7 +45,12 @@ export function LiveResults({ text, mode, onModeChange, onLookUp, onSubmitInDx }
   if (validation.isValid && !isUsCallsign(validation.parsed.callsign)) {
     return (
       <AccentProvider mode="DX">
-        <Button variant="primary" label={`Look up in ${VFO_LABELS.DX}`} onPress={onSubmitInDx} />
+        <Button
+          variant="primary"
+          label={`Look up in ${VFO_LABELS.DX}`}
+          onPressIn={preloadDxStation}
+          onPress={onSubmitInDx}
+        />
       </AccentProvider>
     );
   }

@@ -4,7 +4,7 @@ import {
   validateCallsignPattern,
   type LookupMode,
 } from '@callsign-lookup/core';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useDeviceStore, useSetting } from '../../store/hooks';
@@ -43,10 +43,10 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
     [settings],
   );
 
-  const changeText = useCallback((newText: string) => {
+  const changeText = useLatestCallback((newText: string) => {
     setText(newText);
-    setError(null);
-  }, []);
+    if (error !== null) startTransition(() => setError(null));
+  });
 
   const lookUpCallsign = useCallback(
     (callsign: string) => {

@@ -18,9 +18,6 @@ import { formatRecordCredit, listRecordFields } from './recordFields';
 import { getDisplayedCallsign } from './stationCallsign';
 import { useMountStage } from './useMountStage';
 
-/** Under the map, the other rows are at or below the edge of a phone's screen, so they mount after the first paint. */
-const FIRST_FRAME_FIELD_COUNT = 5;
-
 function TrusteeRow({ callsign, name }: NonNullable<LicenseRecord['trustee']>) {
   return callsign === null ? (
     <DetailRow label="Trustee" value={name} />
@@ -36,12 +33,12 @@ export const RecordCard = memo(function RecordCard({
   query: ParsedCallsign;
   record: StationRecord;
 }) {
+  // The rows that send a request or navigate wait until the screen is visible.
   const hasPainted = useMountStage(1, true) === 1;
-  const fields = listRecordFields(query, record).slice(0, hasPainted ? undefined : FIRST_FRAME_FIELD_COUNT);
   return (
     <Card testID="record-card" title={isDxRecord(record) ? 'Callbook' : 'License'}>
       <View style={[layout.bottomBorder, styles.fields]}>
-        {fields.map(({ label, value, isMonospace, accessibleValue }) => (
+        {listRecordFields(query, record).map(({ label, value, isMonospace, accessibleValue }) => (
           <DetailRow key={label} {...{ label, value, isMonospace, accessibleValue }} />
         ))}
         {hasPainted && <LotwRow callsign={getDisplayedCallsign(query, record)} />}

@@ -373,7 +373,8 @@ test('an answer that arrives under a later lookup does not precede it in the his
   await act(async () => navigation.dispatch(StackActions.push('Station', { callsign: 'DL1XQQ' })));
   await screen.findByRole('button', { name: /full-screen map/ });
   sendAnswer(createLicenseServiceBody());
-  await screen.findByText('Callsign history', { includeHiddenElements: true });
+  await screen.findByText('PAT SAMPLE', { includeHiddenElements: true });
+  await act(() => jest.advanceTimersByTimeAsync(100));
   expect(listHistory(platform)[0].callsign).toBe('DL1XQQ');
 });
 

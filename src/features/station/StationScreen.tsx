@@ -6,6 +6,7 @@ import { AccentProvider } from '../../ui/tone';
 import { InputCorrections } from '../home/InputCorrections';
 import type { ScreenProps } from '../routes';
 import { VFO_LABELS } from './lookupMessages';
+import { PreloadBoundary } from './PreloadBoundary';
 import { StationDetail } from './StationDetail';
 import { parseStationQuery } from './stationQuery';
 
@@ -41,9 +42,11 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>) {
       </ScrollContent>
     );
   return (
-    <AccentProvider mode={query.mode}>
-      {/* A new key discards the state and aborts the request of the previous query. */}
-      <StationDetail key={`${query.mode}:${query.callsign}`} query={query} />
-    </AccentProvider>
+    // A new key discards the state and aborts the request of the previous query.
+    <PreloadBoundary key={`${query.mode}:${query.callsign}`}>
+      <AccentProvider mode={query.mode}>
+        <StationDetail query={query} />
+      </AccentProvider>
+    </PreloadBoundary>
   );
 }

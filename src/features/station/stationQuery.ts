@@ -4,7 +4,9 @@ import {
   validateCallsignInput,
   type LookupMode,
   type ParsedCallsign,
+  type StationRecord,
 } from '@callsign-lookup/core';
+import type { DeviceStore } from '../../store/createDeviceStore';
 
 export interface StationQuery extends ParsedCallsign {
   mode: LookupMode;
@@ -22,4 +24,14 @@ export function parseStationQuery(callsignText: string, modeText: unknown): Stat
 /** Returns the callsign that the service is asked for. A DX callbook can hold a record of a compound call. */
 export function getLookupCallsign({ mode, callsign, baseCallsign }: StationQuery): string {
   return mode === 'US' ? baseCallsign : callsign;
+}
+
+export function findCachedRecord(
+  lookups: DeviceStore['lookups'],
+  query: StationQuery,
+): StationRecord | undefined {
+  const { mode, baseCallsign } = query;
+  return (
+    lookups.getCachedRecord(mode, getLookupCallsign(query)) ?? lookups.getCachedRecord(mode, baseCallsign)
+  );
 }

@@ -1,5 +1,6 @@
 import type { StationRecord } from '@callsign-lookup/core';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { typography } from '../../ui/tokens';
 import { useAppNavigation } from '../routes';
@@ -26,11 +27,13 @@ export function useStationHeader(
     query.callsign.length > MAX_TITLE_LENGTH ? query.baseCallsign : getDisplayedCallsign(query, record);
   const headerTitle = isCallsignHidden ? callsign : offscreenBearing;
 
-  useEffect(() => {
-    const headerRight = record ? () => <StationActions query={query} record={record} /> : undefined;
-    // New options re-render the navigator, which must not delay the screen's text.
-    return scheduleAfterPaint(() => navigation.setOptions({ headerTitle, headerRight }));
-  }, [navigation, headerTitle, query, record]);
+  useFocusEffect(
+    useCallback(() => {
+      const headerRight = record ? () => <StationActions query={query} record={record} /> : undefined;
+      // New options re-render the navigator, which must not delay the screen's text.
+      return scheduleAfterPaint(() => navigation.setOptions({ headerTitle, headerRight }));
+    }, [navigation, headerTitle, query, record]),
+  );
 
   return {
     scrollEventThrottle: 16,

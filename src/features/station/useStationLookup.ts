@@ -10,7 +10,7 @@ import { useIsOnline } from '../../platform/useIsOnline';
 import { useDeviceStore } from '../../store/hooks';
 import { createFccRecord } from './fccRecord';
 import type { FallbackRecord, LookupResult } from './lookupResult';
-import { getLookupCallsign, type StationQuery } from './stationQuery';
+import { findCachedRecord, getLookupCallsign, type StationQuery } from './stationQuery';
 import { useMountStage } from './useMountStage';
 
 /** After this delay the server's FCC copy is requested too, so that a hanging service does not cost its timeout. */
@@ -59,17 +59,16 @@ export function useStationLookup(query: StationQuery): StationLookup {
   const { mode, callsign, baseCallsign } = query;
   const lookupCallsign = getLookupCallsign(query);
   const [{ cachedRecord, snapshot }] = useState(() => ({
-    cachedRecord:
-      lookups.getCachedRecord(mode, lookupCallsign) ?? lookups.getCachedRecord(mode, baseCallsign),
+    cachedRecord: findCachedRecord(lookups, query),
     snapshot: (favorites.get(mode, callsign) ?? favorites.get(mode, baseCallsign))?.snapshot,
   }));
   // Starting a request takes time from the frame that shows a stored record.
-  const hasPainted = useMountStage(1, cachedRecord !== undefined) === 1;
+  const canRequest = useMountStage(1, cachedRecord !== undefined) === 1 || !cachedRecord;
 
   const serviceQuery = useQuery({
     queryKey: ['station', mode, lookupCallsign],
     queryFn: ({ signal }) => fetchServiceAnswer(config, query, { fetchedAt: clock.now(), signal }),
-    enabled: isOnline && (!cachedRecord || hasPainted),
+    enabled: isOnline && canRequest,
     gcTime: 0,
   });
   const answer = serviceQuery.data;
@@ -77,7 +76,7 @@ export function useStationLookup(query: StationQuery): StationLookup {
   // `isError` is false during a retry, but the failure stays on screen until the retry ends.
   const hasFailed = answer ? serviceQuery.isError : serviceQuery.errorUpdateCount > 0;
   const isPending = isOnline && !answer && !hasFailed;
-  const isSlow = useIsSlow(isPending);
+  const isSlow = useIsSlow(isPending && canRequest);
 
   const needsFccCopy = mode === 'US' && isOnline && !isAnswered && !cachedRecord && (isSlow || !isPending);
   const fccQuery = useQuery({

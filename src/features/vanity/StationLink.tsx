@@ -6,6 +6,7 @@ import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation } from '../routes';
+import { useStationPreload } from '../station/useStationPreload';
 
 interface StationLinkProps {
   /** The text before the callsign. */
@@ -17,8 +18,13 @@ interface StationLinkProps {
 /** A row that opens Station Detail for a related US callsign. */
 export function StationLink({ label, callsign, name = null }: StationLinkProps) {
   const navigation = useAppNavigation();
+  const preloadStation = useStationPreload(callsign, 'US');
   return (
-    <Touchable style={layout.row} onPress={() => navigation.push('Station', { callsign, mode: 'US' })}>
+    <Touchable
+      style={layout.row}
+      onPressIn={preloadStation}
+      onPress={() => navigation.push('Station', { callsign, mode: 'US' })}
+    >
       <View style={layout.fill}>
         <View style={layout.wrappingRow}>
           <AppText>{label}</AppText>

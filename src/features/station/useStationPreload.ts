@@ -1,0 +1,21 @@
+import type { LookupMode } from '@callsign-lookup/core';
+import { useCallback, useContext } from 'react';
+import { useDeviceStore } from '../../store/hooks';
+import { useAppNavigation } from '../routes';
+import { StationPreloadContext } from './StationPreloadProvider';
+import { findCachedRecord, parseStationQuery } from './stationQuery';
+
+/**
+ * Returns the function that mounts Station Detail offscreen, so that a following lookup only has to show it. It does
+ * nothing unless `callsignText` is a callsign with a cached record, because any other lookup sends a request at mount.
+ */
+export function useStationPreload(callsignText: string, mode: LookupMode): () => void {
+  const preloadStation = useContext(StationPreloadContext);
+  const navigation = useAppNavigation();
+  const { lookups } = useDeviceStore();
+  return useCallback(() => {
+    const query = parseStationQuery(callsignText, mode);
+    if (query && navigation.isFocused() && findCachedRecord(lookups, query))
+      preloadStation?.({ callsign: query.callsign, mode });
+  }, [preloadStation, navigation, lookups, callsignText, mode]);
+}
