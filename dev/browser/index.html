@@ -7,6 +7,7 @@
     <title>Callsign Lookup</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
+    <link rel="stylesheet" href="/hiddenScreens.css" />
   </head>
   <body>
     <main id="root"></main>

@@ -1,6 +1,5 @@
 /// <reference types="vite/client" />
 import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/app/App';
 import { SampleDataFrame } from '../SampleDataFrame';
 import { createBrowserPlatform } from './createBrowserPlatform';
@@ -9,8 +8,6 @@ import { PROXY_PATHS } from './proxyPaths';
 
 declare const IS_SAMPLE_DATA: boolean;
 
-// Takes inactive tabs out of the layout, which is the default on phones.
-enableScreens();
 emulatePhoneKeyboard();
 
 const app = <App platform={createBrowserPlatform()} config={PROXY_PATHS} />;

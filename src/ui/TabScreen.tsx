@@ -18,7 +18,10 @@ interface TabScreenProps {
 export function TabScreen({ title, isTitleHidden = false, accessory, children }: TabScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      testID="tab-screen"
+      style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       {!isTitleHidden && (
         <View style={[layout.contentColumn, layout.wrappingRow, layout.spaceBetween, styles.header]}>
           <AppText role="heading" variant="title" style={layout.shrink}>

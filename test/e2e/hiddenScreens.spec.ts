@@ -1,0 +1,58 @@
+import {
+  expect,
+  expectNoAccessibilityViolations,
+  lookUpCallsign,
+  navigateBack,
+  openTab,
+  test,
+} from './support';
+
+/** Tries to focus each control of a hidden screen, and returns the names of those that took the focus. */
+function listFocusableHiddenControls(page) {
+  return page.locator('[aria-hidden=true] :is(button, input, [tabindex])').evaluateAll((controls) =>
+    controls.flatMap((control) => {
+      control.focus();
+      return document.activeElement === control ? (control.ariaLabel ?? control.textContent) : [];
+    }),
+  );
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('no control of a hidden tab or a covered screen takes the focus', async ({ page }) => {
+  await openTab(page, 'Settings');
+  await openTab(page, 'Home');
+  await expect(page.getByText('Data credits')).toBeAttached();
+  await expect(page.getByText('Data credits')).toBeHidden();
+  expect(await listFocusableHiddenControls(page)).toEqual([]);
+
+  await lookUpCallsign(page, 'W1AW');
+  await expect(page.getByTestId('station-name')).toBeVisible();
+  await expect(page.getByTestId('home')).toBeHidden();
+  expect(await listFocusableHiddenControls(page)).toEqual([]);
+});
+
+test('a preloaded station leaves the field, the URL and the browser history unchanged', async ({ page }) => {
+  const name = page.getByTestId('station-name');
+  const field = page.getByRole('textbox', { name: 'Callsign' });
+  await lookUpCallsign(page, 'W1AW');
+  await expect(name).toBeVisible();
+  await navigateBack(page);
+  await expect(name).not.toBeAttached();
+
+  await field.pressSequentially('w1aw');
+  await expect(name).toBeAttached();
+  await expect(name).toBeHidden();
+  await expect(field).toBeFocused();
+  await expect(page).toHaveURL('/');
+  expect(await listFocusableHiddenControls(page)).toEqual([]);
+  await expectNoAccessibilityViolations(page);
+
+  await page.getByRole('button', { name: 'Look up' }).click();
+  await expect(name).toBeInViewport();
+  await expect(page).toHaveURL(/\/station\/W1AW/);
+  await expect(page.getByTestId('map-ready')).toBeAttached();
+  await page.goBack();
+  await expect(field).toHaveValue('');
+  await expect(name).not.toBeAttached();
+});
