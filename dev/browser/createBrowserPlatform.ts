@@ -4,6 +4,7 @@ import { createFakePurchases } from '../fakes/createFakePurchases';
 import { browserLocation } from './browserLocation';
 import { BrowserMapView } from './BrowserMapView';
 import { createBrowserCompass } from './createBrowserCompass';
+import { renderBrowserHeader } from './renderBrowserHeader';
 
 const storage: KeyValueStorage = {
   getString: (key) => localStorage.getItem(key) ?? undefined,
@@ -47,6 +48,7 @@ export function createBrowserPlatform(): Platform {
     purchases: createFakePurchases(storeAccountStorage),
     adProvider: createFakeAdProvider(),
     MapView: BrowserMapView,
+    renderHeader: renderBrowserHeader,
     clock: { now: () => Date.now() },
   };
 }

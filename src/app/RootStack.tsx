@@ -12,6 +12,7 @@ import type { StackParams } from '../features/routes';
 import { StationPreloadProvider } from '../features/station/StationPreloadProvider';
 import { getStationOptions, StationScreen } from '../features/station/StationScreen';
 import { CallsignResearchScreen } from '../features/vanity/CallsignResearchScreen';
+import { usePlatform } from '../platform/PlatformContext';
 import { fontFamilies } from '../ui/tokens';
 import { StationAccent } from './StationAccent';
 import { TabNavigator } from './TabNavigator';
@@ -28,12 +29,14 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export function RootStack() {
   useCountryTableRefresh();
   usePropagationAutoRefresh();
+  const { renderHeader } = usePlatform();
   const { left, right } = useSafeAreaInsets();
   return (
     <Stack.Navigator
       layout={(props) => <StationPreloadProvider {...props} />}
       screenOptions={{
         ...SCREEN_OPTIONS,
+        header: renderHeader,
         contentStyle: { paddingLeft: left, paddingRight: right },
       }}
     >

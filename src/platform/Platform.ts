@@ -1,4 +1,5 @@
 import type { Position } from '@callsign-lookup/core';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { AdProvider } from './AdProvider';
 import type { Compass } from './Compass';
 import type { MapView } from './MapView';
@@ -71,5 +72,7 @@ export interface Platform {
   purchases: Purchases;
   adProvider: AdProvider;
   MapView: MapView;
+  /** Replaces the navigation bar. Phones omit it and show the system's. */
+  renderHeader?: NativeStackNavigationOptions['header'];
   clock: Clock;
 }

@@ -39,13 +39,10 @@ export function listClippedTexts(page: Page): Promise<string[]> {
   });
 }
 
-/**
- * Lists each visible control whose width or height is below `MIN_TOUCH_TARGET`. It skips the navigator's back
- * button, which exists only in the preview: a phone draws the system's.
- */
+/** Lists each visible control whose width or height is below `MIN_TOUCH_TARGET`. */
 export function listUndersizedControls(page: Page): Promise<string[]> {
   return page
-    .locator(':is(a, button, input, [role=button], [role=radio], [role=tab]):not([aria-label$=" back"])')
+    .locator(':is(a, button, input, [role=button], [role=radio], [role=tab])')
     .filter({ visible: true })
     .evaluateAll(
       (controls, minSize) =>
