@@ -333,7 +333,9 @@ describe('a stored record', () => {
     expect(screen.getByText('Cached Jan 7, 2027 11:00 UTC')).toBeOnTheScreen();
     await act(async () => platform.network.setIsOnline(true));
     await screen.findByText('PAT SAMPLE');
-    expect(createDeviceStore(platform).favorites.get('US', 'K9ZZQ').snapshot.name).toBe('PAT SAMPLE');
+    await waitFor(() =>
+      expect(createDeviceStore(platform).favorites.get('US', 'K9ZZQ').snapshot.name).toBe('PAT SAMPLE'),
+    );
   });
 
   test('of a favorite stays on screen after the star is removed', async () => {

@@ -2,8 +2,8 @@ import type { StationRecord } from '@callsign-lookup/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useDeviceStore } from '../../store/hooks';
-import { getVisibleRecord, type LookupResult } from './lookupResult';
 import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
+import { getVisibleRecord, type LookupResult } from './lookupResult';
 import { getLookupCallsign, type StationQuery } from './stationQuery';
 
 /** Writes the cache, the favorite's snapshot and the history entry. A failure without a record writes nothing. */
@@ -16,14 +16,17 @@ export function useLookupPersistence(query: StationQuery, result: LookupResult):
   const source = result.status === 'found' ? 'service' : result.fallback?.source;
 
   useEffect(() => {
-    if (isNotFound) lookups.removeCachedRecord(mode, lookupCallsign);
-    if (!record || source === 'device') return;
-    lookups.saveRecord(mode, lookupCallsign, record);
-    if (record.callsign !== lookupCallsign) lookups.saveRecord(mode, record.callsign, record);
-    // The FCC copy has no coordinates, so it does not replace a snapshot.
-    if (source !== 'service') return;
-    for (const favoriteCallsign of new Set([callsign, record.callsign]))
-      favorites.refreshSnapshot(mode, favoriteCallsign, record);
+    // A write to a full cache evicts, which must not delay the record's text. An unmount does not cancel the writes.
+    scheduleAfterPaint(() => {
+      if (isNotFound) lookups.removeCachedRecord(mode, lookupCallsign);
+      if (!record || source === 'device') return;
+      lookups.saveRecord(mode, lookupCallsign, record);
+      if (record.callsign !== lookupCallsign) lookups.saveRecord(mode, record.callsign, record);
+      // The FCC copy has no coordinates, so it does not replace a snapshot.
+      if (source !== 'service') return;
+      for (const favoriteCallsign of new Set([callsign, record.callsign]))
+        favorites.refreshSnapshot(mode, favoriteCallsign, record);
+    });
   }, [lookups, favorites, mode, callsign, lookupCallsign, isNotFound, record, source]);
 
   // An answer that arrives under another screen must not move its entry above that of a later lookup.
