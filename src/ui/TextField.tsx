@@ -18,6 +18,8 @@ export type TextFieldProps = ComponentProps<typeof TextInput> & {
   hint?: string;
   /** Controls inside the frame, after the text. They are `Deferred`. */
   accessory?: ReactNode;
+  /** With a fixed height, a keystroke lays out nothing but the input. It must fit `MAX_SCALED_FONT_SIZE`. */
+  inputHeight?: number;
 };
 
 export const TextField = memo(function TextField({
@@ -27,6 +29,7 @@ export const TextField = memo(function TextField({
   error,
   hint,
   accessory,
+  inputHeight,
   style,
   onFocus,
   onBlur,
@@ -48,31 +51,34 @@ export const TextField = memo(function TextField({
         </AppText>
       )}
       <View style={[fieldStyles.frame, (isFocused || Boolean(error)) && { borderColor: highlightColor }]}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={footnote}
-          autoCorrect={false}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={getMaxFontSizeMultiplier(font.fontSize)}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={highlightColor}
-          style={[
-            fieldStyles.content,
-            styles.input,
-            { fontFamily: font.fontFamily, fontSize: font.fontSize },
-            style,
-          ]}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          {...props}
-        />
+        <View style={[styles.inputContainer, { height: inputHeight }]}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={footnote}
+            autoCorrect={false}
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={getMaxFontSizeMultiplier(font.fontSize)}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={highlightColor}
+            style={[
+              fieldStyles.content,
+              styles.input,
+              inputHeight !== undefined && styles.fixedInput,
+              { fontFamily: font.fontFamily, fontSize: font.fontSize },
+              style,
+            ]}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            {...props}
+          />
+        </View>
         <Deferred>{accessory}</Deferred>
       </View>
       {footnote !== undefined && (
@@ -85,6 +91,8 @@ export const TextField = memo(function TextField({
 });
 
 const styles = StyleSheet.create({
+  inputContainer: { flex: 1, flexDirection: 'row' },
+  fixedInput: { position: 'absolute', width: '100%', height: '100%' },
   // The frame's border is the focus indicator.
   input: { minHeight: MIN_TOUCH_TARGET, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -37,6 +37,7 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
       isLabelHidden
       placeholder="Callsign"
       variant={selectTextVariant(text.length)}
+      inputHeight={60}
       style={[styles.input, accentStyle]}
       value={text}
       error={error}
@@ -51,4 +52,4 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 60, paddingRight: 0, paddingVertical: 0 } });
+const styles = StyleSheet.create({ input: { paddingRight: 0, paddingVertical: 0 } });
