@@ -6,7 +6,7 @@ import { IconButton } from '../../src/ui/IconButton';
 import { layout } from '../../src/ui/layout';
 import { spacing } from '../../src/ui/tokens';
 
-/** Stands in for the system's navigation bar. The navigator's own stand-in has three times as many components. */
+/** Stands in for the system's navigation bar. The navigator's default `Header` has three times as many components. */
 export function renderBrowserHeader({ navigation, route, options, back }: NativeStackHeaderProps) {
   const { title = route.name, headerTitle, headerRight } = options;
   return (

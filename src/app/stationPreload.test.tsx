@@ -2,7 +2,9 @@ import { DAY_MS, MINUTE_MS } from '@callsign-lookup/core';
 import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../test/support/createTestPlatform';
+import { createLicenseServiceBody } from '../../test/support/licenseServiceBodies';
 import { mockServices, TEST_CONFIG } from '../../test/support/mockServices';
+import { setAppState } from '../../test/support/setAppState';
 import { createDxRecord, createLicenseRecord } from '../../test/support/stationRecords';
 import { createDeviceStore } from '../store/createDeviceStore';
 import { App } from './App';
@@ -24,8 +26,8 @@ async function typeText(text) {
   await advanceTime(200);
 }
 
-/** K9ZZQ and DL1XQQ are cached, DL1XQQ is in the history, and no service answers. */
-async function launchApp() {
+/** K9ZZQ and DL1XQQ are cached, DL1XQQ is in the history, and by default no service answers. */
+async function launchApp(getResponse = () => new Promise(() => undefined)) {
   const platform = createTestPlatform({
     location: createTestLocation({ lat: 47.6, lon: -122.3 }, 'undetermined'),
   });
@@ -34,7 +36,7 @@ async function launchApp() {
   lookups.saveRecord('DX', 'DL1XQQ', createDxRecord());
   history.add('DX', 'DL1XQQ', createDxRecord());
   platform.clock.setTime(platform.clock.now() + MINUTE_MS);
-  const fetchMock = mockServices(() => new Promise(() => undefined));
+  const fetchMock = mockServices(getResponse);
   await renderAsync(<App platform={platform} config={TEST_CONFIG} />);
   await screen.findByLabelText('Callsign');
   const listStationRequests = () =>
@@ -92,8 +94,43 @@ test('holding a row preloads its station in the VFO of that row', async () => {
   await advanceTime(100);
   expect(queryMountedName()).toHaveTextContent('Jürgen Beispiel');
   expect(queryVisibleName()).toBeNull();
+  const preloadedName = queryMountedName();
+  fireEvent(row, 'pressOut');
   await fireEventAsync.press(row);
-  expect(queryVisibleName()).toHaveTextContent('Jürgen Beispiel');
+  await advanceTime(100);
+  expect(queryVisibleName() === preloadedName).toBe(true);
+});
+
+test('a cancelled press discards the preloaded screen', async () => {
+  await launchApp();
+  const row = screen.getByRole('button', { name: /D L 1 X Q Q/ });
+  fireEvent(row, 'pressIn');
+  await advanceTime(100);
+  fireEvent(row, 'pressOut');
+  await advanceTime(100);
+  expect(queryMountedName()).toBeNull();
+});
+
+test('leaving the foreground discards the preloaded screen without a timer', async () => {
+  await launchApp();
+  await typeText('K9ZZQ');
+  await setAppState('background');
+  await setAppState('active');
+  expect(queryMountedName()).toBeNull();
+});
+
+test('a preloaded screen does not save the answer of a covered screen again', async () => {
+  const body = { ...createLicenseServiceBody(), trustee: { callsign: 'K9ZZQ', name: 'PAT SAMPLE' } };
+  const { platform } = await launchApp((url) => (url.host === 'license.test' ? body : undefined));
+  await typeText('K9ZZQ');
+  await submitField();
+  await advanceTime(500);
+  platform.clock.setTime(platform.clock.now() + DAY_MS - MINUTE_MS);
+  fireEvent(screen.getByRole('button', { name: /^Trustee/ }), 'pressIn');
+  await advanceTime(500);
+  expect(screen.getAllByTestId('station-name', { includeHiddenElements: true })).toHaveLength(2);
+  platform.clock.setTime(platform.clock.now() + MINUTE_MS);
+  expect(createDeviceStore(platform).lookups.getCachedRecord('US', 'K9ZZQ')).toBeUndefined();
 });
 
 test('a press that ends before the preload starts mounts one screen', async () => {

@@ -5,9 +5,9 @@ import { useDeviceStore } from '../store/hooks';
 const IDLE_CHECK_INTERVAL_MS = 200;
 
 /**
- * While `isScreenFocused` returns true, counts through `tabNames` and then prunes the lookup cache. Each increment is a
- * transition, so that a hidden tab renders interruptibly before its first visit. Stored rows load in short tasks.
- * `pausePreload` returns the function that ends its pause.
+ * While `isScreenFocused` returns true, increments `preloadedTabCount` for each of `tabNames` and then prunes the lookup
+ * cache. Each increment is a transition, so that a hidden tab renders interruptibly before its first visit. Stored rows
+ * load in short tasks. `pausePreload` returns the function that ends its pause.
  */
 export function useBackgroundPreload(tabNames: readonly (keyof TabParams)[], isScreenFocused: () => boolean) {
   const { favorites, lookups } = useDeviceStore();

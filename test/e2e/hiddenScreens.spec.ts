@@ -33,26 +33,26 @@ test('no control of a hidden tab or a covered screen takes the focus', async ({ 
 });
 
 test('a preloaded station leaves the field, the URL and the browser history unchanged', async ({ page }) => {
-  const name = page.getByTestId('station-name');
-  const field = page.getByRole('textbox', { name: 'Callsign' });
+  const stationName = page.getByTestId('station-name');
+  const callsignField = page.getByRole('textbox', { name: 'Callsign' });
   await lookUpCallsign(page, 'W1AW');
-  await expect(name).toBeVisible();
+  await expect(stationName).toBeVisible();
   await navigateBack(page);
-  await expect(name).not.toBeAttached();
+  await expect(stationName).not.toBeAttached();
 
-  await field.pressSequentially('w1aw');
-  await expect(name).toBeAttached();
-  await expect(name).toBeHidden();
-  await expect(field).toBeFocused();
+  await callsignField.pressSequentially('w1aw');
+  await expect(stationName).toBeAttached();
+  await expect(stationName).toBeHidden();
+  await expect(callsignField).toBeFocused();
   await expect(page).toHaveURL('/');
   expect(await listFocusableHiddenControls(page)).toEqual([]);
   await expectNoAccessibilityViolations(page);
 
   await page.getByRole('button', { name: 'Look up' }).click();
-  await expect(name).toBeInViewport();
+  await expect(stationName).toBeInViewport();
   await expect(page).toHaveURL(/\/station\/W1AW/);
   await expect(page.getByTestId('map-ready')).toBeAttached();
   await page.goBack();
-  await expect(field).toHaveValue('');
-  await expect(name).not.toBeAttached();
+  await expect(callsignField).toHaveValue('');
+  await expect(stationName).not.toBeAttached();
 });

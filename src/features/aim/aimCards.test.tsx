@@ -1,8 +1,9 @@
 import { computeDestination, createGridPosition } from '@callsign-lookup/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../../test/support/createTestPlatform';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setAppState } from '../../../test/support/setAppState';
 import { useLocationRefresh } from '../location/useLocationRefresh';
 import { AimCard } from './AimCard';
 import { HeadingDial } from './HeadingDial';
@@ -105,10 +106,6 @@ describe('AimCard', () => {
 
   test('the compass runs only while the dial is in view, in the foreground and on the focused screen', async () => {
     const { compass, navigation, emitHeading } = await renderCards();
-    function setAppState(state) {
-      AppState.currentState = state;
-      act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-    }
     scrollDialTo(5000);
     expect(compass.isRunning()).toBe(false);
     scrollDialTo(100);
@@ -119,9 +116,9 @@ describe('AimCard', () => {
     scrollDialTo(100);
     expect(screen.queryByText(/Facing/)).toBeNull();
 
-    setAppState('background');
+    await setAppState('background');
     expect(compass.isRunning()).toBe(false);
-    setAppState('active');
+    await setAppState('active');
     expect(compass.isRunning()).toBe(true);
     await act(async () => navigation.navigate('PropagationGuide'));
     expect(compass.isRunning()).toBe(false);

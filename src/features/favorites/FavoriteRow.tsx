@@ -3,7 +3,7 @@ import type { Favorite } from '../../store/favorites';
 import { StationRow } from '../../ui/StationRow';
 import { useAppNavigation } from '../routes';
 import type { SavedStationRowProps } from '../savedStations/DeletableRow';
-import { useStationPreload } from '../station/useStationPreload';
+import { usePreloadOnPress } from '../station/useStationPreload';
 import { LicenseTermBadge } from '../vanity/LicenseTermBadge';
 
 export function FavoriteRow({
@@ -11,7 +11,7 @@ export function FavoriteRow({
   ...props
 }: SavedStationRowProps<Favorite>) {
   const navigation = useAppNavigation();
-  const preloadStation = useStationPreload(callsign, mode);
+  const preloadProps = usePreloadOnPress(callsign, mode);
   const expiryDate = isDxRecord(snapshot) ? null : snapshot.expiryDate;
   return (
     <StationRow
@@ -20,7 +20,7 @@ export function FavoriteRow({
       name={snapshot.name}
       location={formatCurrentLocation(callsign, snapshot)}
       detail={mode}
-      onPressIn={preloadStation}
+      {...preloadProps}
       onPress={() => navigation.navigate('Station', { callsign, mode })}
       {...props}
     >

@@ -4,12 +4,12 @@ import type { HistoryEntry } from '../../store/history';
 import { StationRow } from '../../ui/StationRow';
 import { useAppNavigation } from '../routes';
 import type { SavedStationRowProps } from '../savedStations/DeletableRow';
-import { useStationPreload } from '../station/useStationPreload';
+import { usePreloadOnPress } from '../station/useStationPreload';
 
 export function HistoryRow({ item, ...props }: SavedStationRowProps<HistoryEntry>) {
   const { callsign, mode, lookedUpAt } = item;
   const navigation = useAppNavigation();
-  const preloadStation = useStationPreload(callsign, mode);
+  const preloadProps = usePreloadOnPress(callsign, mode);
   const lookupDate = toCalendarDate(lookedUpAt);
   const isToday = lookupDate === toCalendarDate(useCurrentMinute());
   return (
@@ -19,7 +19,7 @@ export function HistoryRow({ item, ...props }: SavedStationRowProps<HistoryEntry
       name={item.found ? item.name : 'Not found'}
       location={item.location}
       detail={`${mode} · ${isToday ? formatUtcTime(lookedUpAt) : formatCalendarDate(lookupDate)}`}
-      onPressIn={preloadStation}
+      {...preloadProps}
       onPress={() => navigation.navigate('Station', { callsign, mode })}
       {...props}
     />

@@ -10,7 +10,7 @@ import { useEffect } from 'react';
 import { Button } from '../../ui/Button';
 import { AccentProvider } from '../../ui/tone';
 import { VFO_LABELS } from '../station/lookupMessages';
-import { useStationPreload } from '../station/useStationPreload';
+import { usePreloadOnPress, useStationPreload } from '../station/useStationPreload';
 import { PatternMatches } from './PatternMatches';
 import { Suggestions } from './Suggestions';
 
@@ -30,7 +30,7 @@ interface LiveResultsProps {
 /** Renders the suggestions, the wildcard matches or the button to the other VFO for the unsubmitted `text`. */
 export function LiveResults({ text, mode, onModeChange, onLookUp, onSubmitInDx }: LiveResultsProps) {
   const preloadStation = useStationPreload(text, mode);
-  const preloadDxStation = useStationPreload(text, 'DX');
+  const dxPreloadProps = usePreloadOnPress(text, 'DX');
   useEffect(preloadStation, [preloadStation]);
 
   if (isCallsignPattern(text)) {
@@ -48,7 +48,7 @@ export function LiveResults({ text, mode, onModeChange, onLookUp, onSubmitInDx }
         <Button
           variant="primary"
           label={`Look up in ${VFO_LABELS.DX}`}
-          onPressIn={preloadDxStation}
+          {...dxPreloadProps}
           onPress={onSubmitInDx}
         />
       </AccentProvider>

@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@callsign-lookup/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { formatSolarReport } from '../../../dev/services/solarReportXml';
 import { createPropagationSnapshot } from '../../../test/support/createPropagationSnapshot';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { mockServices, TEST_CONFIG } from '../../../test/support/mockServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setAppState } from '../../../test/support/setAppState';
 import { createDeviceStore } from '../../store/createDeviceStore';
 import { colors } from '../../ui/tokens';
 import { PropagationGuideScreen } from './PropagationGuideScreen';
@@ -36,11 +37,6 @@ function mockSolarServices(report) {
 
 function pressRefresh() {
   fireEvent.press(screen.getByRole('button', { name: 'Refresh band data' }));
-}
-
-async function setAppState(state) {
-  AppState.currentState = state;
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 describe('PropagationStrip', () => {

@@ -1,7 +1,7 @@
 import type { LicenseSummary } from '@callsign-lookup/core';
 import { memo } from 'react';
 import { StationRow } from '../../ui/StationRow';
-import { useStationPreload } from '../station/useStationPreload';
+import { usePreloadOnPress } from '../station/useStationPreload';
 
 interface LicenseRowProps {
   license: LicenseSummary;
@@ -9,7 +9,7 @@ interface LicenseRowProps {
 }
 
 export const LicenseRow = memo(function LicenseRow({ license, onSelect }: LicenseRowProps) {
-  const preloadStation = useStationPreload(license.callsign, 'US');
+  const preloadProps = usePreloadOnPress(license.callsign, 'US');
   return (
     <StationRow
       testID="license-row"
@@ -17,7 +17,7 @@ export const LicenseRow = memo(function LicenseRow({ license, onSelect }: Licens
       name={license.name}
       location={[license.city, license.state].filter(Boolean).join(', ')}
       detail={license.operClass}
-      onPressIn={preloadStation}
+      {...preloadProps}
       onPress={() => onSelect(license.callsign)}
     />
   );

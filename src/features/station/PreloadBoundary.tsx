@@ -3,7 +3,7 @@ import { useContext, useDeferredValue, type ReactNode } from 'react';
 
 /**
  * Mounts `children` at once on a focused screen, and interruptibly on a preloaded one. Opening a preloaded screen
- * replaces its navigation object; `children` receive the new one later, so that they are shown without a render.
+ * replaces its navigation object; `children` receive the new one in a deferred render, after they are shown.
  */
 export function PreloadBoundary({ children }: { children: ReactNode }) {
   const content = <NavigationContext value={useContext(NavigationContext)}>{children}</NavigationContext>;

@@ -33,7 +33,7 @@ export const RecordCard = memo(function RecordCard({
   query: ParsedCallsign;
   record: StationRecord;
 }) {
-  // The rows that send a request or navigate wait until the screen is visible.
+  // The rows that send a request or navigate wait until the screen is focused.
   const hasPainted = useMountStage(1, true) === 1;
   return (
     <Card testID="record-card" title={isDxRecord(record) ? 'Callbook' : 'License'}>

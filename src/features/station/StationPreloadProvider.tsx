@@ -7,13 +7,15 @@ import {
   type StackNavigationState,
 } from '@react-navigation/native';
 import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useIsForeground } from '../../platform/useIsForeground';
 import type { StationKey } from '../../store/stationKey';
 import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 
-/** A preloaded screen keeps the record that it read at mount, so it must not outlive the cache entry by much. */
+/** Bounds the staleness of the cached record, which a screen reads only at mount. */
 const PRELOAD_LIFETIME_MS = MINUTE_MS;
 
-export const StationPreloadContext = createContext<((station: StationKey) => void) | null>(null);
+/** Sets the preloaded station after the next paint. `null` discards it. */
+export const StationPreloadContext = createContext<((station: StationKey | null) => void) | null>(null);
 
 interface StationPreloadProviderProps {
   navigation: NavigationHelpers<ParamListBase>;
@@ -22,23 +24,14 @@ interface StationPreloadProviderProps {
 }
 
 /**
- * The `layout` of the root stack. It keeps at most one Station Detail mounted offscreen, until the next navigation or
- * for `PRELOAD_LIFETIME_MS`.
+ * The `layout` of the root stack. It keeps at most one Station Detail mounted offscreen, until the next navigation,
+ * until the app leaves the foreground, or for `PRELOAD_LIFETIME_MS`.
  */
 export function StationPreloadProvider({ navigation, state, children }: StationPreloadProviderProps) {
   const { routes, preloadedRoutes } = state as StackNavigationState<ParamListBase>;
   const [preloadedRoute] = preloadedRoutes;
+  const isForeground = useIsForeground();
   const cancelPendingChange = useRef<() => void>(undefined);
-
-  const scheduleChange = useCallback((applyChange: () => void) => {
-    cancelPendingChange.current?.();
-    cancelPendingChange.current = scheduleAfterPaint(applyChange);
-  }, []);
-
-  const preloadStation = useCallback(
-    (station: StationKey) => scheduleChange(() => navigation.preload('Station', station)),
-    [navigation, scheduleChange],
-  );
 
   const discardStation = useCallback(() => {
     const currentState = navigation.getState() as StackNavigationState<ParamListBase>;
@@ -46,16 +39,31 @@ export function StationPreloadProvider({ navigation, state, children }: StationP
     if (currentState.preloadedRoutes.length > 0) navigation.dispatch(CommonActions.reset(nextState));
   }, [navigation]);
 
+  const setPreloadedStation = useCallback(
+    (station: StationKey | null) => {
+      cancelPendingChange.current?.();
+      cancelPendingChange.current = scheduleAfterPaint(
+        station ? () => navigation.preload('Station', station) : discardStation,
+      );
+    },
+    [navigation, discardStation],
+  );
+
   useEffect(() => {
-    scheduleChange(discardStation);
+    setPreloadedStation(null);
     return () => cancelPendingChange.current?.();
-  }, [routes, scheduleChange, discardStation]);
+  }, [routes, setPreloadedStation]);
 
   useEffect(() => {
     if (!preloadedRoute) return;
+    // Timers do not run in the background.
+    if (!isForeground) {
+      discardStation();
+      return;
+    }
     const timer = setTimeout(discardStation, PRELOAD_LIFETIME_MS);
     return () => clearTimeout(timer);
-  }, [preloadedRoute, discardStation]);
+  }, [preloadedRoute, isForeground, discardStation]);
 
-  return <StationPreloadContext value={preloadStation}>{children}</StationPreloadContext>;
+  return <StationPreloadContext value={setPreloadedStation}>{children}</StationPreloadContext>;
 }

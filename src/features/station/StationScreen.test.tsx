@@ -1,11 +1,12 @@
 import { DAY_MS, HOUR_MS } from '@callsign-lookup/core';
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createLicenseServiceBody } from '../../../test/support/licenseServiceBodies';
 import { mockServices } from '../../../test/support/mockServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setAppState } from '../../../test/support/setAppState';
 import { createDxRecord, createLicenseRecord } from '../../../test/support/stationRecords';
 import { createDeviceStore } from '../../store/createDeviceStore';
 import { StationScreen } from './StationScreen';
@@ -447,7 +448,7 @@ describe('the origin', () => {
     expect(location.requestPermission).not.toHaveBeenCalled();
 
     location.getPermission = async () => 'granted';
-    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await setAppState('active');
     expect(await screen.findByText('You are in CN87uo')).toBeOnTheScreen();
   });
 

@@ -71,7 +71,8 @@ export function useStationLookup(query: StationQuery): StationLookup {
     enabled: isOnline && canRequest,
     gcTime: 0,
   });
-  const answer = serviceQuery.data;
+  // A preloaded screen must not persist the answer of a covered screen that has the same `queryKey`.
+  const answer = canRequest ? serviceQuery.data : undefined;
   const isAnswered = answer !== undefined && answer.status !== 'updating';
   // `isError` is false during a retry, but the failure stays on screen until the retry ends.
   const hasFailed = answer ? serviceQuery.isError : serviceQuery.errorUpdateCount > 0;

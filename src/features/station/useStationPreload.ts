@@ -10,12 +10,18 @@ import { findCachedRecord, parseStationQuery } from './stationQuery';
  * nothing unless `callsignText` is a callsign with a cached record, because any other lookup sends a request at mount.
  */
 export function useStationPreload(callsignText: string, mode: LookupMode): () => void {
-  const preloadStation = useContext(StationPreloadContext);
+  const setPreloadedStation = useContext(StationPreloadContext);
   const navigation = useAppNavigation();
   const { lookups } = useDeviceStore();
   return useCallback(() => {
     const query = parseStationQuery(callsignText, mode);
     if (query && navigation.isFocused() && findCachedRecord(lookups, query))
-      preloadStation?.({ callsign: query.callsign, mode });
-  }, [preloadStation, navigation, lookups, callsignText, mode]);
+      setPreloadedStation?.({ callsign: query.callsign, mode });
+  }, [setPreloadedStation, navigation, lookups, callsignText, mode]);
+}
+
+/** Returns the props with which a control preloads the station for the duration of a press. */
+export function usePreloadOnPress(callsignText: string, mode: LookupMode) {
+  const setPreloadedStation = useContext(StationPreloadContext);
+  return { onPressIn: useStationPreload(callsignText, mode), onPressOut: () => setPreloadedStation?.(null) };
 }

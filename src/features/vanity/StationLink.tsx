@@ -6,7 +6,7 @@ import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation } from '../routes';
-import { useStationPreload } from '../station/useStationPreload';
+import { usePreloadOnPress } from '../station/useStationPreload';
 
 interface StationLinkProps {
   /** The text before the callsign. */
@@ -18,11 +18,11 @@ interface StationLinkProps {
 /** A row that opens Station Detail for a related US callsign. */
 export function StationLink({ label, callsign, name = null }: StationLinkProps) {
   const navigation = useAppNavigation();
-  const preloadStation = useStationPreload(callsign, 'US');
+  const preloadProps = usePreloadOnPress(callsign, 'US');
   return (
     <Touchable
       style={layout.row}
-      onPressIn={preloadStation}
+      {...preloadProps}
       onPress={() => navigation.push('Station', { callsign, mode: 'US' })}
     >
       <View style={layout.fill}>

@@ -9,7 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useAppNavigation } from '../routes';
 import { LOOKUP_MESSAGES } from '../station/lookupMessages';
-import { useStationPreload } from '../station/useStationPreload';
+import { usePreloadOnPress } from '../station/useStationPreload';
 import { LicenseTermBadge } from './LicenseTermBadge';
 import { useLicenseAnswer } from './queries';
 import { GRACE_PERIOD_NOTE, NOT_IN_RECORDS } from './vanityMessages';
@@ -23,7 +23,7 @@ function formatAssignment({ name, expiryDate }: LicenseRecord): string {
 
 function VerdictCard({ callsign, record }: { callsign: string; record: LicenseRecord | null }) {
   const navigation = useAppNavigation();
-  const preloadStation = useStationPreload(callsign, 'US');
+  const preloadProps = usePreloadOnPress(callsign, 'US');
   const headline = record ? formatAssignment(record) : NOT_IN_RECORDS;
   useAnnouncement(`${spellCallsign(callsign)}: ${headline}. ${GRACE_PERIOD_NOTE}`);
   return (
@@ -36,7 +36,7 @@ function VerdictCard({ callsign, record }: { callsign: string; record: LicenseRe
       {record && (
         <LinkRow
           title="Open station"
-          onPressIn={preloadStation}
+          {...preloadProps}
           onPress={() => navigation.push('Station', { callsign, mode: 'US' })}
         />
       )}
