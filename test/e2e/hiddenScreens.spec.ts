@@ -56,3 +56,19 @@ test('a preloaded station leaves the field, the URL and the browser history unch
   await expect(callsignField).toHaveValue('');
   await expect(stationName).not.toBeAttached();
 });
+
+test('a hidden screen keeps no text selection, and its field is editable when it returns', async ({
+  page,
+}) => {
+  const callsignField = page.getByRole('textbox', { name: 'Callsign' });
+  await lookUpCallsign(page, 'W1AW');
+  await expect(page.getByTestId('map-ready')).toBeAttached();
+  await navigateBack(page);
+  await page.getByRole('button', { name: /^W 1 A W US/ }).click();
+  await expect(page.getByTestId('station-name')).toBeVisible();
+  expect(await page.evaluate(() => getSelection().rangeCount)).toBe(0);
+
+  await navigateBack(page);
+  await callsignField.pressSequentially('k1abc');
+  await expect(callsignField).toHaveValue('K1ABC');
+});
