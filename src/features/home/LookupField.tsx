@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ComponentRef } from 'react';
+import { startTransition, useCallback, useOptimistic, useRef, type ComponentRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { CallsignField } from '../../ui/CallsignField';
@@ -15,6 +15,7 @@ function selectTextVariant(textLength: number) {
 interface LookupFieldProps {
   text: string;
   error: string | null;
+  /** A keystroke calls this in a transition. */
   onChangeText: (text: string) => void;
   onSubmit: (text: string) => void;
   onFocusChange: (isFocused: boolean) => void;
@@ -23,8 +24,16 @@ interface LookupFieldProps {
 export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange }: LookupFieldProps) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const accentStyle = useToneStyle('accent');
+  const [typedText, setTypedText] = useOptimistic(text);
 
-  const submitText = useLatestCallback(() => onSubmit(text));
+  function changeText(newText: string) {
+    startTransition(() => {
+      setTypedText(newText);
+      onChangeText(newText);
+    });
+  }
+
+  const submitText = useLatestCallback(() => onSubmit(typedText));
   const clearText = useCallback(() => {
     onChangeText('');
     inputRef.current?.focus();
@@ -36,18 +45,18 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
       label="Callsign"
       isLabelHidden
       placeholder="Callsign"
-      variant={selectTextVariant(text.length)}
+      variant={selectTextVariant(typedText.length)}
       inputHeight={60}
       style={[styles.input, accentStyle]}
-      value={text}
+      value={typedText}
       error={error}
-      onChangeText={onChangeText}
+      onChangeText={changeText}
       // The keyboard stays open after a rejected submission, so that the text can be corrected.
       submitBehavior="submit"
       onSubmitEditing={submitText}
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
-      accessory={<FieldButtons hasText={text !== ''} onClear={clearText} onSubmit={submitText} />}
+      accessory={<FieldButtons hasText={typedText !== ''} onClear={clearText} onSubmit={submitText} />}
     />
   );
 }

@@ -4,11 +4,9 @@ import {
   validateCallsignPattern,
   type LookupMode,
 } from '@callsign-lookup/core';
-import { startTransition, useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { useDeviceStore, useSetting } from '../../store/hooks';
-import { Deferred } from '../../ui/Deferred';
 import { layout } from '../../ui/layout';
 import { scheduleAfterPaint } from '../../ui/scheduleAfterPaint';
 import { BORDER_RADIUS, colors, spacing } from '../../ui/tokens';
@@ -31,6 +29,8 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
   const { settings } = useDeviceStore();
   const mode = useSetting('lastVfo');
   const [text, setText] = useState('');
+  // `text` is outdated until the transition of a keystroke commits.
+  const latestText = useRef(text);
   const [error, setError] = useState<string | null>(null);
   // The readout loads the country table, so it mounts after launch and before the first keystroke.
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
@@ -43,10 +43,11 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
     [settings],
   );
 
-  const changeText = useLatestCallback((newText: string) => {
+  const changeText = useCallback((newText: string) => {
+    latestText.current = newText;
     setText(newText);
-    if (error !== null) startTransition(() => setError(null));
-  });
+    setError(null);
+  }, []);
 
   const lookUpCallsign = useCallback(
     (callsign: string) => {
@@ -75,10 +76,10 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
     [lookUpCallsign, mode],
   );
 
-  const submitTextInDx = useLatestCallback(() => {
+  function submitTextInDx() {
     selectMode('DX');
-    submitText(text);
-  });
+    submitText(latestText.current);
+  }
 
   const hasReadout = error === null && !isCallsignPattern(text);
   const readout =
@@ -99,20 +100,16 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
             onSubmit={submitText}
             onFocusChange={changeFocus}
           />
-          <View style={hasReadout ? styles.readout : layout.hidden}>
-            <Deferred>{hasReadout && readout}</Deferred>
-          </View>
+          <View style={hasReadout ? styles.readout : layout.hidden}>{hasReadout && readout}</View>
         </View>
         {error !== null && <InputCorrections text={text} onSelect={lookUpCallsign} />}
-        <Deferred>
-          <LiveResults
-            text={text}
-            mode={mode}
-            onModeChange={selectMode}
-            onLookUp={lookUpCallsign}
-            onSubmitInDx={submitTextInDx}
-          />
-        </Deferred>
+        <LiveResults
+          text={text}
+          mode={mode}
+          onModeChange={selectMode}
+          onLookUp={lookUpCallsign}
+          onSubmitInDx={submitTextInDx}
+        />
       </View>
     </AccentProvider>
   );
