@@ -11,23 +11,24 @@ const IDLE_CHECK_INTERVAL_MS = 200;
  */
 export function useBackgroundPreload(tabNames: readonly (keyof TabParams)[], isScreenFocused: () => boolean) {
   const { favorites, lookups } = useDeviceStore();
-  const [favoriteSteps] = useState(() => favorites.preload());
-  const [pruneSteps] = useState(() => lookups.pruneRecords());
+  const [storeStepsByTabCount] = useState(() => [
+    ...tabNames.map((tabName) => (tabName === 'Favorites' ? favorites.preload() : null)),
+    lookups.pruneRecords(),
+  ]);
   const [preloadedTabCount, setPreloadedTabCount] = useState(0);
   const pauseCount = useRef(0);
   const checkIsIdle = useEffectEvent(() => pauseCount.current === 0 && isScreenFocused());
 
-  const nextTabName = tabNames[preloadedTabCount];
+  const storeSteps = storeStepsByTabCount[preloadedTabCount];
+  const hasNextTab = preloadedTabCount < tabNames.length;
   useEffect(() => {
-    const storeSteps =
-      nextTabName === undefined ? pruneSteps : nextTabName === 'Favorites' ? favoriteSteps : null;
     let timer = setTimeout(function runStep() {
       if (!checkIsIdle()) timer = setTimeout(runStep, IDLE_CHECK_INTERVAL_MS);
       else if (storeSteps && !storeSteps.next().done) timer = setTimeout(runStep);
-      else if (nextTabName) startTransition(() => setPreloadedTabCount(preloadedTabCount + 1));
+      else if (hasNextTab) startTransition(() => setPreloadedTabCount(preloadedTabCount + 1));
     }, IDLE_CHECK_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [favoriteSteps, pruneSteps, preloadedTabCount, nextTabName]);
+  }, [storeSteps, preloadedTabCount, hasNextTab]);
 
   const pausePreload = useCallback(() => {
     pauseCount.current++;
