@@ -3,6 +3,7 @@ import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-li
 import { AccessibilityInfo } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../test/support/createTestPlatform';
 import { createLicenseServiceBody } from '../../test/support/licenseServiceBodies';
+import { listHistory } from '../../test/support/listHistory';
 import { mockServices, TEST_CONFIG } from '../../test/support/mockServices';
 import { setAppState } from '../../test/support/setAppState';
 import { createDxRecord, createLicenseRecord } from '../../test/support/stationRecords';
@@ -11,7 +12,6 @@ import { App } from './App';
 
 const queryMountedName = () => screen.queryByTestId('station-name', { includeHiddenElements: true });
 const queryVisibleName = () => screen.queryByTestId('station-name');
-const listHistory = (platform) => createDeviceStore(platform).history.list();
 const listAnnouncements = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
 const submitField = () => fireEventAsync(screen.getByLabelText('Callsign'), 'submitEditing');

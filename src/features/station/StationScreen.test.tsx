@@ -4,6 +4,7 @@ import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testin
 import { AccessibilityInfo } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createLicenseServiceBody } from '../../../test/support/licenseServiceBodies';
+import { listHistory } from '../../../test/support/listHistory';
 import { mockServices } from '../../../test/support/mockServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { setAppState } from '../../../test/support/setAppState';
@@ -34,7 +35,6 @@ const FCC_RESPONSE = {
 
 const createErrorResponse = (error, status) => () => new Response(JSON.stringify({ error }), { status });
 const createLocatedPlatform = () => createTestPlatform({ location: createTestLocation(SEATTLE) });
-const listHistory = (platform) => createDeviceStore(platform).history.list();
 
 async function pressButton(name) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
