@@ -87,6 +87,25 @@ test('submitting another callsign does not show the preloaded record', async () 
   expect(listStationRequests()).toEqual(['/K9ZZR/json']);
 });
 
+test('typing a suffix does not mount the screen again, and the lookup includes the suffix', async () => {
+  await launchApp();
+  await typeText('K9ZZQ');
+  const preloadedName = queryMountedName();
+  for (const text of ['K9ZZQ/', 'K9ZZQ/M', 'K9ZZQ/MM']) {
+    await typeText(text);
+    expect(queryMountedName() === preloadedName).toBe(true);
+  }
+  await submitField();
+  expect(screen.getByRole('heading', { name: /^K 9 Z Z Q .+ M M$/ })).toBeOnTheScreen();
+  expect(queryVisibleName()).toHaveTextContent('PAT SAMPLE');
+});
+
+test('a cached callsign after a location prefix is preloaded', async () => {
+  await launchApp();
+  await typeText('EA8/K9ZZQ');
+  expect(queryMountedName()).toHaveTextContent('PAT SAMPLE');
+});
+
 test('holding a row preloads its station in the VFO of that row', async () => {
   await launchApp();
   const row = screen.getByRole('button', { name: /D L 1 X Q Q/ });
@@ -159,5 +178,16 @@ test('a preloaded screen does not extend the lifetime of its cache entry', async
   act(() => platform.network.setIsOnline(false));
   await submitField();
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(queryMountedName()).toBeNull();
+});
+
+test('typing the preloaded callsign again does not extend the lifetime of its screen', async () => {
+  await launchApp();
+  await typeText('K9ZZQ');
+  await advanceTime(MINUTE_MS / 2);
+  await typeText('K9ZZ');
+  await typeText('K9ZZQ');
+  expect(queryMountedName()).toHaveTextContent('PAT SAMPLE');
+  await advanceTime(MINUTE_MS / 2);
   expect(queryMountedName()).toBeNull();
 });

@@ -6,11 +6,10 @@ import {
   validateCallsignPattern,
   type LookupMode,
 } from '@callsign-lookup/core';
-import { useEffect } from 'react';
 import { Button } from '../../ui/Button';
 import { AccentProvider } from '../../ui/tone';
 import { VFO_LABELS } from '../station/lookupMessages';
-import { usePreloadOnPress, useStationPreload } from '../station/useStationPreload';
+import { usePreloadOnPress, usePreloadOnTyping } from '../station/useStationPreload';
 import { PatternMatches } from './PatternMatches';
 import { Suggestions } from './Suggestions';
 
@@ -29,9 +28,8 @@ interface LiveResultsProps {
 
 /** Renders the suggestions, the wildcard matches or the button to the other VFO for the unsubmitted `text`. */
 export function LiveResults({ text, mode, onModeChange, onLookUp, onSubmitInDx }: LiveResultsProps) {
-  const preloadStation = useStationPreload(text, mode);
+  usePreloadOnTyping(text, mode);
   const dxPreloadProps = usePreloadOnPress(text, 'DX');
-  useEffect(preloadStation, [preloadStation]);
 
   if (isCallsignPattern(text)) {
     const validation = validateCallsignPattern(text);

@@ -33,20 +33,24 @@ export function StationPreloadProvider({ navigation, state, children }: StationP
   const isForeground = useIsForeground();
   const cancelPendingChange = useRef<() => void>(undefined);
 
-  const discardStation = useCallback(() => {
-    const currentState = navigation.getState() as StackNavigationState<ParamListBase>;
-    const nextState = { ...currentState, preloadedRoutes: [] };
-    if (currentState.preloadedRoutes.length > 0) navigation.dispatch(CommonActions.reset(nextState));
-  }, [navigation]);
+  const replaceStation = useCallback(
+    (station: StationKey | null) => {
+      const currentState = navigation.getState() as StackNavigationState<ParamListBase>;
+      const currentStation = currentState.preloadedRoutes[0]?.params as StationKey | undefined;
+      if (station?.callsign === currentStation?.callsign && station?.mode === currentStation?.mode) return;
+      const stateWithoutPreload = { ...currentState, preloadedRoutes: [] };
+      if (station) navigation.preload('Station', station);
+      else navigation.dispatch(CommonActions.reset(stateWithoutPreload));
+    },
+    [navigation],
+  );
 
   const setPreloadedStation = useCallback(
     (station: StationKey | null) => {
       cancelPendingChange.current?.();
-      cancelPendingChange.current = scheduleAfterPaint(
-        station ? () => navigation.preload('Station', station) : discardStation,
-      );
+      cancelPendingChange.current = scheduleAfterPaint(() => replaceStation(station));
     },
-    [navigation, discardStation],
+    [replaceStation],
   );
 
   useEffect(() => {
@@ -58,12 +62,12 @@ export function StationPreloadProvider({ navigation, state, children }: StationP
     if (!preloadedRoute) return;
     // Timers do not run in the background.
     if (!isForeground) {
-      discardStation();
+      replaceStation(null);
       return;
     }
-    const timer = setTimeout(discardStation, PRELOAD_LIFETIME_MS);
+    const timer = setTimeout(() => replaceStation(null), PRELOAD_LIFETIME_MS);
     return () => clearTimeout(timer);
-  }, [preloadedRoute, isForeground, discardStation]);
+  }, [preloadedRoute, isForeground, replaceStation]);
 
   return <StationPreloadContext value={setPreloadedStation}>{children}</StationPreloadContext>;
 }
