@@ -4,13 +4,17 @@ export interface Position {
   lon: number;
 }
 
-export interface StationPosition {
+/** One end of a path. */
+export interface PathEndpoint {
   position: Position;
+  /** The typical largest distance between `position` and the true position. */
+  radiusKm: number;
+}
+
+export interface StationPosition extends PathEndpoint {
   precision: 'address' | 'grid' | 'zip' | 'area' | 'country';
   /** `null` when `precision` is too coarse for a grid square. */
   grid: string | null;
-  /** The typical largest distance between `position` and the station. */
-  radiusKm: number;
 }
 
 /** Degrees. `west` is at most `east`, so a rectangle across the antimeridian has a longitude beyond ±180. */

@@ -5,13 +5,13 @@ import {
   EARTH_RADIUS_KM,
   type GreatCirclePath,
 } from './greatCircle';
-import { isEstimatedPosition, type Position, type StationPosition } from './position';
+import { isEstimatedPosition, type PathEndpoint, type StationPosition } from './position';
 
 /** Half the beamwidth of a three-element Yagi: with a larger error, the station can lie outside the main lobe. */
-const MAX_ESTIMATE_UNCERTAINTY_DEGREES = 30;
+export const MAX_AIMING_ERROR_DEGREES = 30;
 
 export interface StationPath extends GreatCirclePath {
-  /** The largest bearing error that `radiusKm` allows; 180 when it covers the origin or its antipode. */
+  /** The largest bearing error that the sum of both radii allows; 180 when it covers the origin or its antipode. */
   bearingUncertaintyDegrees: number;
   /** Whether the station is closer to the origin's antipode than to the origin. */
   isNearAntipode: boolean;
@@ -24,18 +24,22 @@ function computeBearingUncertainty(distanceKm: number, radiusKm: number): number
 }
 
 /**
- * Returns the path to a station. Both bearings are `null` when the position is the center of a ZIP code, call
- * area or country that lies too close to `origin`, or to its antipode, for a heading to be meaningful.
+ * Returns the path to a station. Both bearings are `null` when one end lies within the other's radius, or when `station`
+ * is the center of a ZIP code, call area or country and the bearing error can exceed `MAX_AIMING_ERROR_DEGREES`.
  */
-export function computeStationPath(origin: Position, station: StationPosition): StationPath {
-  const path = computeGreatCirclePath(origin, station.position);
-  const bearingUncertaintyDegrees = computeBearingUncertainty(path.distanceKm, station.radiusKm);
+export function computeStationPath(origin: PathEndpoint, station: StationPosition): StationPath {
+  const path = computeGreatCirclePath(origin.position, station.position);
+  const { distanceKm } = path;
+  const bearingUncertaintyDegrees = computeBearingUncertainty(distanceKm, origin.radiusKm + station.radiusKm);
   const stationPath = {
     ...path,
     bearingUncertaintyDegrees,
-    isNearAntipode: path.distanceKm > EARTH_CIRCUMFERENCE_KM / 4,
+    isNearAntipode: distanceKm > EARTH_CIRCUMFERENCE_KM / 4,
   };
-  return isEstimatedPosition(station) && bearingUncertaintyDegrees > MAX_ESTIMATE_UNCERTAINTY_DEGREES
+  const isBearingUnknown =
+    distanceKm < Math.max(origin.radiusKm, station.radiusKm) ||
+    (isEstimatedPosition(station) && bearingUncertaintyDegrees > MAX_AIMING_ERROR_DEGREES);
+  return isBearingUnknown
     ? { ...stationPath, bearingDegrees: null, longPathBearingDegrees: null }
     : stationPath;
 }

@@ -96,7 +96,8 @@ test.each([
 
 test('from Seattle, a VE7 has no heading and a VY1 is to the north-west', () => {
   const computeBearing = (callsign) =>
-    computeStationPath(SEATTLE, resolvePrefix(callsign).estimatedPosition).bearingDegrees;
+    computeStationPath({ position: SEATTLE, radiusKm: 0 }, resolvePrefix(callsign).estimatedPosition)
+      .bearingDegrees;
   expect(computeBearing('VE7QQQ')).toBeNull();
   expect(computeBearing('VY1QQ')).toBeCloseTo(337, -1);
 });

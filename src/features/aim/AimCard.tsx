@@ -18,20 +18,21 @@ import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { useOrigin } from '../location/useOrigin';
 import type { StationProps } from '../map/StationMap';
-import { createPathReadout } from '../station/pathReadout';
+import { createPathReadout, MIN_REPORTED_UNCERTAINTY_DEGREES } from '../station/pathReadout';
 import { HeadingDial } from './HeadingDial';
 import { PathOption } from './PathOption';
 
-const MIN_REPORTED_UNCERTAINTY_DEGREES = 3;
-
-function describeHeadingLimit({ bearingUncertaintyDegrees, isNearAntipode }: StationPath): string | null {
+function describeHeadingLimit(
+  { bearingUncertaintyDegrees, isNearAntipode }: StationPath,
+  isOriginCoarser: boolean,
+): string | null {
   if (bearingUncertaintyDegrees === 180) {
     return isNearAntipode
       ? 'This station is almost exactly opposite you on the globe, so any heading may reach it.'
       : 'This station is so close that it could be in any direction.';
   }
   if (bearingUncertaintyDegrees < MIN_REPORTED_UNCERTAINTY_DEGREES) return null;
-  return `Its exact position is unknown, so these headings can be ${Math.round(bearingUncertaintyDegrees)}° off.`;
+  return `${isOriginCoarser ? 'Your' : 'Its'} exact position is unknown, so these headings can be ${Math.round(bearingUncertaintyDegrees)}° off.`;
 }
 
 function describeDeclination(declinationDegrees: number, date: Date): string {
@@ -48,11 +49,11 @@ export function AimCard({ stationPosition }: StationProps) {
   const [selectedPathType, setSelectedPathType] = useState<PathType>('short');
   if (!origin) return null;
 
-  const path = computeStationPath(origin.position, stationPosition);
+  const path = computeStationPath(origin, stationPosition);
   const { bearingDegrees } = getPathLeg(path, selectedPathType);
   if (bearingDegrees === null) return null;
   const declinationDegrees = computeDeclination(origin.position, date);
-  const headingLimit = describeHeadingLimit(path);
+  const headingLimit = describeHeadingLimit(path, origin.radiusKm > stationPosition.radiusKm);
 
   return (
     <Card title="Aim the antenna">
@@ -62,7 +63,7 @@ export function AimCard({ stationPosition }: StationProps) {
             key={pathType}
             pathType={pathType}
             bearingDegrees={getPathLeg(path, pathType).bearingDegrees!}
-            distance={createPathReadout(origin.position, stationPosition, units, pathType).distance}
+            distance={createPathReadout(origin, stationPosition, units, pathType).distance}
             declinationDegrees={declinationDegrees}
             isSelected={pathType === selectedPathType}
             onSelect={() => setSelectedPathType(pathType)}

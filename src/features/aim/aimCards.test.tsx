@@ -11,6 +11,7 @@ import { SunCard } from './SunCard';
 
 /** The declination here is 23.0° E on the test clock's date. */
 const NEW_ZEALAND = { lat: -40.82, lon: 175 };
+const APPROXIMATE_FIX = { ...NEW_ZEALAND, accuracyMeters: 5_000 };
 const CONNECTICUT = { lat: 41.7148, lon: -72.7272 };
 const LONDON = { lat: 51.5074, lon: -0.1278 };
 const SVALBARD = { lat: 78.2232, lon: 15.6267 };
@@ -165,11 +166,18 @@ describe('AimCard', () => {
   });
 
   test.each([
-    ['the origin', { lat: -40.5, lon: 175 }, /could be in any direction/],
+    ['an approximate origin', computeDestination(NEW_ZEALAND, 0, 102), /could be in any direction/],
     ['the antipode', { lat: 40.5, lon: -5 }, /opposite you on the globe/],
-  ])('qualifies the heading to a grid square that contains %s', async (_, position, expectedText) => {
-    await renderCards({ stationPosition: { position, precision: 'grid', grid: null, radiusKm: 100 } });
+  ])('qualifies the heading to a grid square that overlaps %s', async (_, position, expectedText) => {
+    const stationPosition = { position, precision: 'grid', grid: null, radiusKm: 100 };
+    await renderCards({ origin: APPROXIMATE_FIX, stationPosition });
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('states the heading error that an approximate origin causes', async () => {
+    const stationPosition = createAddress(computeDestination(NEW_ZEALAND, 90, 20));
+    await renderCards({ origin: APPROXIMATE_FIX, stationPosition });
+    expect(screen.getByText(/^Your exact position is unknown.* 14° off/)).toBeVisible();
   });
 });
 

@@ -1,12 +1,11 @@
-import { decodeLocator, encodeLocator, type Position } from '@callsign-lookup/core';
+import { createGridPosition, encodeLocator, type PathEndpoint } from '@callsign-lookup/core';
 import { useMemo } from 'react';
 import { useSetting } from '../../store/hooks';
 import { isApproximateFix } from './createDeviceLocationStore';
 import { useDeviceLocation } from './DeviceLocationContext';
 
 /** The start of every path. No part of it may be stored, sent, logged, shared or put in route parameters. */
-export interface Origin {
-  position: Position;
+export interface Origin extends PathEndpoint {
   /** Has four characters instead of six when the device's position is approximate. */
   grid: string;
   source: 'device' | 'myGrid';
@@ -20,6 +19,7 @@ export function useDeviceOrigin(): Origin | null {
     () =>
       position && {
         position,
+        radiusKm: isApproximateFix(position) ? position.accuracyMeters / 1000 : 0,
         grid: encodeLocator(position, isApproximateFix(position) ? 4 : 6),
         source: 'device',
       },
@@ -32,8 +32,8 @@ export function useOrigin(): Origin | null {
   const deviceOrigin = useDeviceOrigin();
   const grid = useSetting('myGrid') ?? '';
   const gridOrigin = useMemo((): Origin | null => {
-    const position = decodeLocator(grid);
-    return position && { position, grid, source: 'myGrid' };
+    const square = createGridPosition(grid);
+    return square && { position: square.position, radiusKm: square.radiusKm, grid, source: 'myGrid' };
   }, [grid]);
   return gridOrigin ?? deviceOrigin;
 }

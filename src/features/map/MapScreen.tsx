@@ -43,7 +43,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
     () =>
       origin && {
         origin: origin.position,
-        leg: getPathLeg(computeStationPath(origin.position, stationPosition), pathType),
+        leg: getPathLeg(computeStationPath(origin, stationPosition), pathType),
       },
     [origin, stationPosition, pathType],
   );

@@ -15,12 +15,7 @@ interface PathSummaryProps {
 
 export function PathSummary({ origin, stationPosition, pathType }: PathSummaryProps) {
   const units = useSetting('units');
-  const { heading, distance, missingHeadingReason } = createPathReadout(
-    origin.position,
-    stationPosition,
-    units,
-    pathType,
-  );
+  const { heading, distance, headingNote } = createPathReadout(origin, stationPosition, units, pathType);
   const originName = origin.source === 'myGrid' ? 'your grid' : 'this phone';
   const estimateName = getEstimateName(stationPosition);
   const destination = estimateName === undefined ? stationPosition.grid : `the center of the ${estimateName}`;
@@ -36,7 +31,7 @@ export function PathSummary({ origin, stationPosition, pathType }: PathSummaryPr
           {distance.text}
         </AppText>
       </View>
-      {missingHeadingReason !== null && <AppText variant="small">{missingHeadingReason}</AppText>}
+      {headingNote !== null && <AppText variant="small">{headingNote}</AppText>}
       <AppText variant="small" tone="secondary">
         From {originName} ({origin.grid}) to {destination}
       </AppText>

@@ -61,7 +61,7 @@ function buildScene(origin, position, pathType = 'short') {
   const station = { position, precision: 'address', grid: encodeLocator(position), radiusKm: 0 };
   return buildMapScene('K1ABC', station, {
     origin,
-    leg: getPathLeg(computeStationPath(origin, station), pathType),
+    leg: getPathLeg(computeStationPath({ position: origin, radiusKm: 0 }, station), pathType),
   });
 }
 

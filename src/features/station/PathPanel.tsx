@@ -44,7 +44,7 @@ export const PathPanel = memo(function PathPanel({ stationPosition, isProvisiona
   const origin = useOrigin();
   const isLocating = useDeviceLocation().status === 'locating';
   const units = useSetting('units');
-  const path = origin && stationPosition && createPathReadout(origin.position, stationPosition, units);
+  const path = origin && stationPosition && createPathReadout(origin, stationPosition, units);
   const headingAnnouncement = path?.heading ? `Heading ${path.heading.accessibleText}. ` : '';
   useAnnouncement(
     path && !isProvisional ? `${headingAnnouncement}Distance ${path.distance.accessibleText}` : null,
@@ -62,7 +62,7 @@ export const PathPanel = memo(function PathPanel({ stationPosition, isProvisiona
         <Figure label="True heading" readout={path?.heading} tone="accent" />
         <Figure label="Distance" readout={path?.distance} tone="primary" />
       </View>
-      {path?.missingHeadingReason && <AppText variant="small">{path.missingHeadingReason}</AppText>}
+      {path?.headingNote && <AppText variant="small">{path.headingNote}</AppText>}
       {origin ? (
         <OriginSummary origin={origin} />
       ) : (

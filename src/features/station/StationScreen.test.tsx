@@ -266,7 +266,7 @@ describe('a lookup without a record', () => {
     await openStation({ callsign: 'W7XZZ' }, {}, createLocatedPlatform());
     await screen.findByText('Lookup service unavailable');
     expect(screen.getByTestId('path-panel')).toHaveTextContent(
-      /True heading—Distance<[\d,]+0 miToo close for a heading/,
+      /True heading—Distance<[\d,]+0 miTheir area is too large for a heading/,
     );
   });
 
@@ -477,6 +477,19 @@ describe('the origin', () => {
     await screen.findByText('PAT SAMPLE');
     expect(screen.getByTestId('path-panel')).toHaveTextContent(expectedText);
     expect(platform.location.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['EM59', /heading—Distance<10\d miToo close for a heading\. You could be anywhere in your grid\./],
+    ['EM58', /heading~339° NDistance~95 miOnly a rough heading this close\. You could be anywhere/],
+    ['EM55', /heading~353° NDistance~298 miFrom/],
+    ['CN87', /heading096° EDistance1,735 miFrom/],
+  ])('%s limits the precision of the path', async (myGrid, expectedText) => {
+    const platform = createTestPlatform();
+    createDeviceStore(platform).settings.update({ myGrid });
+    await openSample(platform);
+    await screen.findByText('PAT SAMPLE');
+    expect(screen.getByTestId('path-panel')).toHaveTextContent(expectedText);
   });
 });
 

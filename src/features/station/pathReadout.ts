@@ -8,11 +8,15 @@ import {
   getPathLeg,
   isEstimatedPosition,
   isRegionCentre,
+  MAX_AIMING_ERROR_DEGREES,
   type DistanceUnits,
   type PathType,
-  type Position,
+  type StationPath,
   type StationPosition,
 } from '@callsign-lookup/core';
+import type { Origin } from '../location/useOrigin';
+
+export const MIN_REPORTED_UNCERTAINTY_DEGREES = 3;
 
 export interface Readout {
   text: string;
@@ -23,7 +27,8 @@ export interface PathReadout {
   /** `null` where no single direction applies. */
   heading: Readout | null;
   distance: Readout;
-  missingHeadingReason: string | null;
+  /** Why `heading` is `null` or too uncertain for a beam. */
+  headingNote: string | null;
 }
 
 const QUALIFIERS = {
@@ -41,32 +46,41 @@ function roundEstimate(distanceKm: number, units: DistanceUnits): number {
   return Number(convertDistance(distanceKm, units).toPrecision(2)) / convertDistance(1, units);
 }
 
-/** Formats a path with no more precision than `station` has. */
+function createHeadingNote(origin: Origin, station: StationPosition, path: StationPath): string | null {
+  const hasHeading = path.bearingDegrees !== null;
+  if (hasHeading && path.bearingUncertaintyDegrees <= MAX_AIMING_ERROR_DEGREES) return null;
+  if (path.isNearAntipode) return 'Opposite you on the globe, so no one heading applies.';
+  if (isRegionCentre(station)) return 'Their area is too large for a heading. Ask for their grid.';
+  const note = hasHeading ? 'Only a rough heading this close.' : 'Too close for a heading.';
+  const isOriginCoarser = origin.source === 'myGrid' && origin.radiusKm > station.radiusKm;
+  return isOriginCoarser ? `${note} You could be anywhere in your grid.` : note;
+}
+
+/** Formats a path with no more precision than its ends have. */
 export function createPathReadout(
-  origin: Position,
+  origin: Origin,
   station: StationPosition,
   units: DistanceUnits,
   pathType: PathType = 'short',
 ): PathReadout {
   const path = computeStationPath(origin, station);
   const { distanceKm, bearingDegrees } = getPathLeg(path, pathType);
-  const isEstimate = isEstimatedPosition(station);
-  const isNearby = bearingDegrees === null && !path.isNearAntipode;
-  const isUpperBound = isEstimate && isNearby && pathType === 'short';
+  const isEstimate =
+    isEstimatedPosition(station) || path.bearingUncertaintyDegrees >= MIN_REPORTED_UNCERTAINTY_DEGREES;
+  const isUpperBound = isEstimate && bearingDegrees === null && !path.isNearAntipode && pathType === 'short';
   const qualifier = QUALIFIERS[isUpperBound ? 'upperBound' : isEstimate ? 'approximate' : 'exact'];
-  const unroundedKm = isUpperBound ? distanceKm + station.radiusKm : distanceKm;
+  const unroundedKm = isUpperBound ? distanceKm + origin.radiusKm + station.radiusKm : distanceKm;
   const displayedKm = isRegionCentre(station) ? roundEstimate(unroundedKm, units) : unroundedKm;
-  const distance = createReadout(
-    qualifier,
-    formatDistance(displayedKm, units),
-    describeDistance(displayedKm, units),
-  );
-  if (bearingDegrees === null) {
-    const missingHeadingReason = isNearby
-      ? 'Too close for a heading.'
-      : 'Opposite you on the globe, so no one heading applies.';
-    return { heading: null, distance, missingHeadingReason };
-  }
-  const heading = createReadout(qualifier, formatBearing(bearingDegrees), describeBearing(bearingDegrees));
-  return { heading, distance, missingHeadingReason: null };
+  return {
+    heading:
+      bearingDegrees === null
+        ? null
+        : createReadout(qualifier, formatBearing(bearingDegrees), describeBearing(bearingDegrees)),
+    distance: createReadout(
+      qualifier,
+      formatDistance(displayedKm, units),
+      describeDistance(displayedKm, units),
+    ),
+    headingNote: createHeadingNote(origin, station, path),
+  };
 }

@@ -27,8 +27,6 @@ export function useSummaryLayout(stationPosition: StationPosition | null) {
   }
 
   const path =
-    isOffscreen && origin && stationPosition
-      ? createPathReadout(origin.position, stationPosition, 'km')
-      : null;
+    isOffscreen && origin && stationPosition ? createPathReadout(origin, stationPosition, 'km') : null;
   return { offscreenBearing: path?.heading?.text, isSummaryTall, updateHeight };
 }
