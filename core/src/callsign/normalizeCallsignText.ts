@@ -3,8 +3,13 @@ const SLASHED_ZEROS = /[Øø∅]/g;
 /** White space, and the zero-width and direction marks that text copied from a web page carries. */
 const INVISIBLE_CHARACTERS = /[\s\u200B-\u200F\u202A-\u202E\u2060]/g;
 
-/** Converts to upper case, maps full-width characters and the slashed zero to ASCII, and removes white space. */
+/** Converts to upper case, replaces full-width characters, the slashed zero and the backslash, and removes white space. */
 export function normalizeCallsignText(text: string): string {
   if (NORMALIZED_TEXT.test(text)) return text;
-  return text.normalize('NFKC').replace(SLASHED_ZEROS, '0').replace(INVISIBLE_CHARACTERS, '').toUpperCase();
+  return text
+    .normalize('NFKC')
+    .replace(SLASHED_ZEROS, '0')
+    .replaceAll('\\', '/')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .toUpperCase();
 }

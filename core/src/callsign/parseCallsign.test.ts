@@ -66,6 +66,11 @@ describe('validateCallsignInput', () => {
     ['\u200BW1AW\u00A0', 'W1AW'],
     ['/W1AW//P', 'W1AW/P'],
     ['K1A', 'K1A'],
+    ['K1A BC', 'K1ABC'],
+    ['W1AW / P', 'W1AW/P'],
+    ['VP2E/ W1AW', 'VP2E/W1AW'],
+    ['DL60 DARC', 'DL60DARC'],
+    ['W1AW\\P', 'W1AW/P'],
     ['OE/OK1MLG/QRP', 'OE/OK1MLG/QRP'],
     ['VP2V/DL2025ABC/P/QRP', 'VP2V/DL2025ABC/P/QRP'],
   ])('accepts %j as %s', (text, callsign) => {
@@ -78,6 +83,31 @@ describe('validateCallsignInput', () => {
       expect(validateCallsignInput(text)).toEqual({ isValid: false, message: 'Not a valid callsign' });
     },
   );
+
+  test.each([
+    ['W1AW 599', ['W1AW']],
+    ['w1aw qrp', ['W1AW']],
+    ['W1AW/P 599', ['W1AW/P']],
+    ['de EA8/W1AW', ['EA8/W1AW']],
+    ['EA8 W1AW', ['W1AW']],
+    ['cq de W1AW/P, W1AW/P k', ['W1AW/P']],
+    ['W1AW K9ZZQ', ['W1AW', 'K9ZZQ']],
+    ['W1AW,K9ZZQ', ['W1AW', 'K9ZZQ']],
+    ['DX de K9ZZQ: 14025.0 JA1XQQ 1200Z', ['K9ZZQ', 'JA1XQQ']],
+  ])('does not join the words of %j, and offers %j', (text, expectedCallsigns) => {
+    expect(validateCallsignInput(text).message).toBe('Enter one callsign, without other words');
+    expect(listInputCorrections(text)).toEqual(expectedCallsigns);
+  });
+
+  test('ignores a space at any index of a standard callsign', () => {
+    fc.assert(
+      fc.property(fc.stringMatching(/^[2-9]?[A-Z]{1,2}\d[A-Z]{1,4}$/), fc.nat(8), (callsign, index) => {
+        const text = `${callsign.slice(0, index)} ${callsign.slice(index)}`;
+        expect(validateCallsignInput(text)).toMatchObject({ parsed: { callsign } });
+      }),
+      { seed: 73, numRuns: 500 },
+    );
+  });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { listEmbeddedCallsigns } from './listEmbeddedCallsigns';
 import { normalizeCallsignText } from './normalizeCallsignText';
 import { parseCallsign, type ParsedCallsign } from './parseCallsign';
 
@@ -5,6 +6,8 @@ type CallsignValidation = { isValid: true; parsed: ParsedCallsign } | { isValid:
 
 /** The rule of every callsign field: after normalization, 3 to 20 of `A-Z`, `0-9` and `/` that hold a callsign. */
 export function validateCallsignInput(text: string): CallsignValidation {
+  if (listEmbeddedCallsigns(text).length > 0)
+    return { isValid: false, message: 'Enter one callsign, without other words' };
   const normalizedText = normalizeCallsignText(text);
   // An empty part, as in "W1AW//P", is a typing error and does not change the callsign.
   const parsed = /^[A-Z0-9/]{3,20}$/.test(normalizedText)
