@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@callsign-lookup/core';
 import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../test/support/createTestPlatform';
 import { createLicenseServiceBody } from '../../test/support/licenseServiceBodies';
+import { listAnnouncements } from '../../test/support/listAnnouncements';
 import { listHistory } from '../../test/support/listHistory';
 import { mockServices, TEST_CONFIG } from '../../test/support/mockServices';
 import { setAppState } from '../../test/support/setAppState';
@@ -12,8 +12,6 @@ import { App } from './App';
 
 const queryMountedName = () => screen.queryByTestId('station-name', { includeHiddenElements: true });
 const queryVisibleName = () => screen.queryByTestId('station-name');
-const listAnnouncements = () =>
-  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
 const submitField = () => fireEventAsync(screen.getByLabelText('Callsign'), 'submitEditing');
 
 /** Advances in steps, because `act` commits a timer's update only when it ends. */

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, RefreshControl } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { createLicenseSummary } from '../../../test/support/createLicenseSummary';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
+import { listAnnouncements } from '../../../test/support/listAnnouncements';
 import { mockServices, TEST_CONFIG } from '../../../test/support/mockServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { AdsProvider } from '../ads/AdsProvider';
@@ -76,6 +77,7 @@ describe('callsign field', () => {
     const { navigation } = await renderHome();
     typeText('wiaw');
     submitField();
+    expect(listAnnouncements().slice(-2)).toEqual(['Not a valid callsign', 'Did you mean W 1 A W?']);
     fireEvent.press(screen.getByLabelText('W 1 A W'));
     expect(navigation.getCurrentRoute().params).toEqual({ callsign: 'W1AW', mode: 'US' });
   });
@@ -125,10 +127,7 @@ describe('prefix answer', () => {
   test('is announced when typing pauses', async () => {
     await renderHome();
     await typeAndWait('JA1');
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-      'Japan, Asia, CQ 25, ITU 45, Estimate from the prefix',
-      { queue: true },
-    );
+    expect(listAnnouncements().at(-1)).toBe('Japan, Asia, CQ 25, ITU 45, Estimate from the prefix');
   });
 
   test('reads the stored country table when the field gets the focus, not at launch', async () => {
@@ -213,6 +212,13 @@ describe('wildcard matches', () => {
     expect(navigation.getCurrentRoute().params).toEqual({ callsign: 'K1BBC', mode: 'US' });
     act(() => navigation.goBack());
     expect(countRows()).toBe(2);
+  });
+
+  test('are explained in a hint that spells the wildcards', async () => {
+    await renderHome();
+    expect(
+      screen.getByLabelText(/Use question mark for .* star for .* K 1 question mark B C$/),
+    ).toBeVisible();
   });
 
   test('need two literal characters', async () => {

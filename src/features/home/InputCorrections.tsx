@@ -5,10 +5,13 @@ import { CallsignText } from '../../ui/CallsignText';
 import { fieldStyles } from '../../ui/fieldStyles';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useCorrectionAnnouncement } from '../../ui/useCorrectionAnnouncement';
 
 /** Offers the callsigns that rejected `text` may stand for, such as W1AW for WIAW. */
 export function InputCorrections({ text, onSelect }: { text: string; onSelect: (callsign: string) => void }) {
-  return listInputCorrections(text).map((callsign) => (
+  const corrections = listInputCorrections(text);
+  useCorrectionAnnouncement(corrections);
+  return corrections.map((callsign) => (
     <Touchable
       key={callsign}
       style={[fieldStyles.frame, styles.correction]}

@@ -1,4 +1,4 @@
-import { resolvePartialCallsign } from '@callsign-lookup/core';
+import { resolvePartialCallsign, spellCallsign } from '@callsign-lookup/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
@@ -11,10 +11,18 @@ import { useDebouncedValue } from './useDebouncedValue';
 
 /** Rendered invisibly while `text` has no description, to load the data, views and fonts before the first keystroke. */
 const PLACEHOLDER_PREFIX = 'K';
+/** Screen readers skip `?` and `*` unless they are spelled. */
+const WILDCARD_WORD = /\w*[?*]\w*/g;
 
 export function FieldHint({ text, isVisible = true }: { text: string; isVisible?: boolean }) {
   return (
-    <AppText variant="small" tone="muted" aria-hidden={!isVisible} style={!isVisible && styles.invisible}>
+    <AppText
+      variant="small"
+      tone="muted"
+      aria-label={text.replace(WILDCARD_WORD, spellCallsign)}
+      aria-hidden={!isVisible}
+      style={!isVisible && styles.invisible}
+    >
       {text}
     </AppText>
   );

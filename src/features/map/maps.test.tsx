@@ -1,6 +1,7 @@
 import { createGridPosition } from '@callsign-lookup/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
+import { listAnnouncements } from '../../../test/support/listAnnouncements';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { NativeMapView } from '../../platform/native/NativeMapView';
 import { createDeviceStore } from '../../store/createDeviceStore';
@@ -107,6 +108,8 @@ describe('MapScreen', () => {
     await renderMap(MapScreen);
     pressControl('radio', 'Long path');
     expect(screen.root).toHaveTextContent(/126° SE31,2\d\d km/);
+    expect(listAnnouncements().at(-1)).toMatch(/^Heading 126 degrees/);
+    expect(screen.getByLabelText('From your grid (D M 0 4 V B) to P M 9 5 T Q')).toBeVisible();
     const [start, next] = listFeatures('path').at(-1).geometry.coordinates;
     expect([next[0] > start[0], next[1] < start[1]]).toEqual([true, true]);
   });

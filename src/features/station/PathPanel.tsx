@@ -14,7 +14,7 @@ import { LOCATING_MESSAGE, LocationPrompt } from '../location/LocationPrompt';
 import { OriginSummary } from '../location/OriginSummary';
 import { useLocationRefresh } from '../location/useLocationRefresh';
 import { useOrigin } from '../location/useOrigin';
-import { createPathReadout, type Readout } from './pathReadout';
+import { createPathReadout, describePathReadout, type Readout } from './pathReadout';
 
 function Figure({ label, readout, tone }: { label: string; readout?: Readout | null; tone: Tone }) {
   return (
@@ -45,10 +45,7 @@ export const PathPanel = memo(function PathPanel({ stationPosition, isProvisiona
   const isLocating = useDeviceLocation().status === 'locating';
   const units = useSetting('units');
   const path = origin && stationPosition && createPathReadout(origin, stationPosition, units);
-  const headingAnnouncement = path?.heading ? `Heading ${path.heading.accessibleText}. ` : '';
-  useAnnouncement(
-    path && !isProvisional ? `${headingAnnouncement}Distance ${path.distance.accessibleText}` : null,
-  );
+  useAnnouncement(path && !isProvisional ? describePathReadout(path) : null);
 
   if (!origin && !isLocating)
     return (

@@ -51,14 +51,13 @@ export function StationDetail({ query }: { query: StationQuery }) {
 
   // Content that a prompt answer would replace at once is not shown, because it would only flicker.
   const isAnswerImminent = result.status === 'loading' && !lookup.isSlow;
-  const isStoredRecord = result.status !== 'found' && result.fallback?.source === 'device';
+  const isStoredRecord =
+    result.status !== 'found' && result.fallback?.source === 'device' && !isAnswerImminent;
   const isAwaitingRecord = result.status === 'loading' && !record;
   const isLicenseMissing = mode === 'US' && (result.status === 'notFound' || (!record && !isAwaitingRecord));
   const isLocationFirst = isSummaryTall && (record?.name?.length ?? 0) > MAX_LEADING_NAME_LENGTH;
   const phonetics = <CallsignPhonetics callsign={callsign} />;
-  const badges = record && (
-    <StationBadges query={query} record={record} isStoredRecord={isStoredRecord && !isAnswerImminent} />
-  );
+  const badges = record && <StationBadges {...{ query, record, isStoredRecord }} />;
   return (
     <ScrollContent {...scrollProps} onLayout={(event) => updateHeight('viewport', event)}>
       <View style={layout.stack} onLayout={(event) => updateHeight('summary', event)}>
@@ -69,7 +68,7 @@ export function StationDetail({ query }: { query: StationQuery }) {
         <LookupNotice query={query} lookup={lookup} />
         <View style={[layout.stack, isLocationFirst && styles.reversed]}>
           {record && (
-            <StationIdentity query={query} record={record}>
+            <StationIdentity {...{ query, record, isStoredRecord }}>
               {!isSummaryTall && badges}
             </StationIdentity>
           )}

@@ -9,14 +9,14 @@ import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import type { StationBadgesProps } from './StationBadges';
 import { isFormerCallsign } from './stationCallsign';
+import { useRecordWarnings } from './useRecordWarnings';
 
 /** A longer name gets a smaller font, so that the heading and the distance stay in the first screenful. */
 const MAX_TITLE_LENGTH = 48;
 
-interface StationIdentityProps {
-  query: ParsedCallsign;
-  record: StationRecord;
+interface StationIdentityProps extends StationBadgesProps {
   /** Rendered under the name. */
   children: ReactNode;
 }
@@ -34,10 +34,16 @@ function describeHolder(
 }
 
 /** The holder's name, with a note when the callsign of `record` differs from that of `query`. */
-export function StationIdentity({ query, record, children }: StationIdentityProps) {
+export function StationIdentity({ query, record, isStoredRecord, children }: StationIdentityProps) {
   const name = record.name || 'Name not listed';
   const location = formatCurrentLocation(query.callsign, record);
-  useAnnouncement([spellCallsign(record.callsign), name, location].filter(Boolean).join(', '));
+  const isOtherCallsign = record.callsign !== query.callsign;
+  const spokenHolder = isOtherCallsign
+    ? describeHolder(query, record, spellCallsign)
+    : spellCallsign(record.callsign);
+  useAnnouncement([spokenHolder, name, location].filter(Boolean).join(', '));
+  const warnings = useRecordWarnings(record, isStoredRecord);
+  useAnnouncement(warnings.map(({ label }) => label).join('. '));
   return (
     <View style={layout.tightStack}>
       <AppText
@@ -48,11 +54,11 @@ export function StationIdentity({ query, record, children }: StationIdentityProp
       >
         {name}
       </AppText>
-      {record.callsign !== query.callsign && (
+      {isOtherCallsign && (
         <AppText
           variant="small"
           tone={isFormerCallsign(query, record) ? 'warning' : 'secondary'}
-          aria-label={describeHolder(query, record, spellCallsign)}
+          aria-label={spokenHolder}
         >
           {describeHolder(query, record, String)}
         </AppText>

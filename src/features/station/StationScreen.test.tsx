@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@callsign-lookup/core';
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createLicenseServiceBody } from '../../../test/support/licenseServiceBodies';
+import { listAnnouncements } from '../../../test/support/listAnnouncements';
 import { listHistory } from '../../../test/support/listHistory';
 import { mockServices } from '../../../test/support/mockServices';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -86,10 +86,7 @@ describe('a US record', () => {
       'Previous call': 'KD9XYZ',
     });
     expect(screen.queryByText(/Cached|Expired|Estimate/)).toBeNull();
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
-      'K 9 Z Z Q, PAT SAMPLE, SPRINGFIELD, IL',
-      expect.anything(),
-    );
+    expect(listAnnouncements()).toContain('K 9 Z Z Q, PAT SAMPLE, SPRINGFIELD, IL');
     await screen.findByRole('button', { name: /full-screen map/ });
     expect(listHistory(platform)).toMatchObject([{ callsign: 'K9ZZQ', mode: 'US', found: true }]);
     expect(createDeviceStore(platform).lookups.getCachedRecord('US', 'K9ZZQ').name).toBe('PAT SAMPLE');
@@ -104,6 +101,7 @@ describe('a US record', () => {
     });
     const { navigation } = await openStation({ callsign: 'K9ZZQ' }, { license });
     await screen.findByText('Expired');
+    expect(listAnnouncements()).toContain('Expired. Grace period until Nov 4, 2028');
     await screen.findByText('FRN');
     expectRecordRows({ Class: 'Club', FRN: '—' });
     await pressButton(/Callsign history/);
@@ -119,6 +117,9 @@ describe('a US record', () => {
   test('found by a former callsign names the new call, which the star toggles', async () => {
     const { platform } = await openStation({ callsign: 'KD9XYZ' }, { license: createLicenseServiceBody() });
     await screen.findByText("KD9XYZ is a former callsign. Showing its holder's new call, K9ZZQ.");
+    expect(listAnnouncements()).toContainEqual(
+      expect.stringMatching(/^K D 9 X Y Z is a former.*K 9 Z Z Q.*PAT SAMPLE/),
+    );
     await pressButton('Add to favorites');
     expect(createDeviceStore(platform).favorites.list()).toMatchObject([{ callsign: 'K9ZZQ', mode: 'US' }]);
     await pressButton('Remove from favorites');
@@ -268,6 +269,9 @@ describe('a lookup without a record', () => {
     expect(screen.getByTestId('path-panel')).toHaveTextContent(
       /True heading—Distance<[\d,]+0 miTheir area is too large for a heading/,
     );
+    expect(listAnnouncements()).toContainEqual(
+      expect.stringMatching(/^Distance less than.*too large for a heading/),
+    );
   });
 
   test('that is INVALID enters the history as not found and removes the cached record', async () => {
@@ -297,6 +301,7 @@ describe('a stored record', () => {
     const platform = createOfflinePlatform(23 * HOUR_MS, cacheRecord);
     const { fetchMock } = await openStation({ callsign: 'K9ZZQ' }, {}, platform);
     expect(screen.getByText('Cached Jan 7, 2027 11:00 UTC')).toBeOnTheScreen();
+    expect(listAnnouncements()).toContain('Cached Jan 7, 2027 11:00 UTC');
     expect(screen.queryByText("You're offline")).toBeNull();
     await waitFor(() => expect(listHistory(platform)).toHaveLength(1));
     expect(fetchMock).not.toHaveBeenCalled();

@@ -84,3 +84,13 @@ export function createPathReadout(
     headingNote: createHeadingNote(origin, station, path),
   };
 }
+
+/** Returns what a screen reader announces. */
+export function describePathReadout({ heading, distance, headingNote }: PathReadout): string {
+  const sentences = [
+    heading && `Heading ${heading.accessibleText}`,
+    `Distance ${distance.accessibleText}`,
+    headingNote,
+  ];
+  return sentences.filter(Boolean).join('. ');
+}

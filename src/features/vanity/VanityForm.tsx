@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useCorrectionAnnouncement } from '../../ui/useCorrectionAnnouncement';
 import { FormatDialog } from './FormatDialog';
 import { parseVanityInput, type InvalidInput, type VanityInput } from './parseVanityInput';
 
@@ -27,6 +28,7 @@ export function VanityForm({ invalidInput, onInput }: VanityFormProps) {
   const [text, setText] = useState('');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const fieldRef = useRef<ComponentRef<typeof TextInput>>(null);
+  useCorrectionAnnouncement(invalidInput?.suggestions);
 
   function editText(editedText: string) {
     setText(editedText);

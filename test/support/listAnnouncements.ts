@@ -1,0 +1,7 @@
+import { AccessibilityInfo } from 'react-native';
+
+export function listAnnouncements(): string[] {
+  return jest
+    .mocked(AccessibilityInfo)
+    .announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
+}
