@@ -6,6 +6,12 @@ export interface BlockMatch extends CallsignBlock {
   suffixes: readonly string[];
 }
 
+interface BlockRules {
+  block: CallsignBlock;
+  /** The source of a regular expression that matches the block's excluded suffixes. */
+  exclusions: string;
+}
+
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const DIGITS = '0123456789';
 const STEM_ALPHABETS = [
@@ -13,6 +19,10 @@ const STEM_ALPHABETS = [
   ['AKNW', LETTERS, DIGITS],
 ];
 const MAX_SUFFIX_LENGTH = 3;
+
+// Lazily computed constants: at most 3,210 blocks, and one list of three-letter suffixes for each set of rules.
+const blockRulesCache = new Map<string, BlockRules | null>();
+const fullSuffixCache = new Map<string, string[]>();
 
 /** Lists, in ascending order, the strings that fit `mask` and take each character from its alphabet. */
 function expandMask(mask: string, alphabets: readonly string[]): string[] {
@@ -26,31 +36,46 @@ function expandMask(mask: string, alphabets: readonly string[]): string[] {
   return heads;
 }
 
+function getOrCompute<Value>(cache: Map<string, Value>, key: string, computeValue: () => Value): Value {
+  if (!cache.has(key)) cache.set(key, computeValue());
+  return cache.get(key)!;
+}
+
+/** Returns `null` for a block that is excluded entirely. */
+function findBlockRules(stem: string, suffixLength: number): BlockRules | null {
+  const block = classifyBlock(stem, suffixLength);
+  const excludedSuffixes = findExclusionRules(stem, block.format).map((rule) => rule.suffix?.source);
+  return excludedSuffixes.includes(undefined) ? null : { block, exclusions: excludedSuffixes.join('|') };
+}
+
+function listSuffixes(suffixMask: string, exclusions: string): string[] {
+  const exclusionPattern = new RegExp(exclusions);
+  return expandMask(suffixMask, Array<string>(suffixMask.length).fill(LETTERS)).filter(
+    (suffix) => !exclusionPattern.test(suffix),
+  );
+}
+
 /**
  * Returns the blocks with an assignable callsign that fits `mask`, in which `?` is any one character. Blocks under
  * the same rules share one `suffixes` array, so the cost does not grow with the number of callsigns.
  */
 export function matchBlocks(mask: string): BlockMatch[] {
-  return STEM_ALPHABETS.flatMap((stemAlphabets) => {
+  const matches: BlockMatch[] = [];
+  for (const stemAlphabets of STEM_ALPHABETS) {
     const suffixMask = mask.slice(stemAlphabets.length);
-    if (suffixMask.length === 0 || suffixMask.length > MAX_SUFFIX_LENGTH) return [];
-    const suffixesByExclusions = new Map<string, string[]>();
-    let allSuffixes: string[] | undefined;
+    if (suffixMask.length === 0 || suffixMask.length > MAX_SUFFIX_LENGTH) continue;
+    const suffixCache = suffixMask === '???' ? fullSuffixCache : new Map<string, string[]>();
 
-    return expandMask(mask, stemAlphabets).flatMap((stem) => {
-      const block = classifyBlock(stem, suffixMask.length);
-      const excludedSuffixes = findExclusionRules(stem, block.format).map((rule) => rule.suffix?.source);
-      if (excludedSuffixes.includes(undefined)) return [];
-
-      const exclusions = excludedSuffixes.join('|');
-      let suffixes = suffixesByExclusions.get(exclusions);
-      if (!suffixes) {
-        const exclusionPattern = new RegExp(exclusions);
-        allSuffixes ??= expandMask(suffixMask, Array<string>(suffixMask.length).fill(LETTERS));
-        suffixes = allSuffixes.filter((suffix) => !exclusionPattern.test(suffix));
-        suffixesByExclusions.set(exclusions, suffixes);
-      }
-      return suffixes.length > 0 ? { ...block, stem, suffixes } : [];
-    });
-  });
+    for (const stem of expandMask(mask, stemAlphabets)) {
+      const rules = getOrCompute(blockRulesCache, `${stem}${suffixMask.length}`, () =>
+        findBlockRules(stem, suffixMask.length),
+      );
+      if (!rules) continue;
+      const suffixes = getOrCompute(suffixCache, rules.exclusions, () =>
+        listSuffixes(suffixMask, rules.exclusions),
+      );
+      if (suffixes.length > 0) matches.push({ stem, suffixes, ...rules.block });
+    }
+  }
+  return matches;
 }

@@ -84,6 +84,16 @@ test.each(['*', '??????', '?????', 'K*', '*A', '2x3 in Alaska', '2x2 in area 0',
   },
 );
 
+test('a refusal does not evaluate the exclusion rules that an earlier pattern has evaluated', () => {
+  validateVanityPattern('*');
+  const testSpy = jest.spyOn(RegExp.prototype, 'test');
+  const { isValid } = validateVanityPattern('??????');
+  const evaluationCount = testSpy.mock.calls.length;
+  testSpy.mockRestore();
+  expect(isValid).toBe(false);
+  expect(evaluationCount).toBeLessThan(100);
+});
+
 test.each([
   ['DL1???', /assigns no vanity call/],
   ['K1?', /assigns no vanity call/],
