@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_CALLSIGN_LENGTH, normalizeCallsignText, validateCallsignPattern } from '../callsign';
 import { calendarDateSchema } from '../dates/calendarDate';
 import { OPERATOR_CLASSES, operatorClassSchema } from '../records/operatorClass';
+import { createChoiceField, createOptionalField, createPageField, singleValueSchema } from './queryFields';
 import { US_STATES } from './usStates';
 
 export { US_STATES };
@@ -50,15 +51,6 @@ const licenseDetailSchema = licenseSummarySchema.extend({
   trusteeName: z.string().nullable(),
 });
 
-/** Trims a form field or query parameter, and treats a blank one as absent. */
-function createOptionalField<Output>(schema: z.ZodType<Output, string>) {
-  return z
-    .string()
-    .transform((text) => text.trim() || undefined)
-    .pipe(schema.optional())
-    .optional();
-}
-
 const searchTextSchema = z
   .string()
   .max(MAX_SEARCH_TEXT_LENGTH, `Use at most ${MAX_SEARCH_TEXT_LENGTH} characters`);
@@ -76,11 +68,6 @@ const zipInputSchema = z
   .regex(/^\d{5}(\s*[-+–]?\s*\d{4})?$/, 'Enter a 5-digit ZIP code, with its leading zero')
   .transform((zip) => zip.slice(0, 5));
 
-const operatorClassInputSchema = z
-  .string()
-  .transform((text) => OPERATOR_CLASSES.find((operClass) => operClass.toUpperCase() === text.toUpperCase()))
-  .pipe(z.enum(OPERATOR_CLASSES, `Choose one of ${OPERATOR_CLASSES.join(', ')}`));
-
 /** Validates both the Advanced Search form and the parameters of `GET /search`. */
 export const searchQuerySchema = z
   .object({
@@ -88,16 +75,8 @@ export const searchQuerySchema = z
     city: createOptionalField(searchTextSchema),
     state: createOptionalField(stateInputSchema),
     zip: createOptionalField(zipInputSchema),
-    operClass: createOptionalField(operatorClassInputSchema),
-    page: z.preprocess(
-      (page) => (page === '' ? undefined : page),
-      z.coerce
-        .number(`Expected a page from 1 to ${MAX_SEARCH_PAGE}`)
-        .int()
-        .min(1)
-        .max(MAX_SEARCH_PAGE)
-        .default(1),
-    ),
+    operClass: createChoiceField(OPERATOR_CLASSES),
+    page: createPageField(MAX_SEARCH_PAGE),
   })
   .refine(
     ({ name, city, state, zip, operClass }) => name ?? city ?? state ?? zip ?? operClass,
@@ -105,8 +84,7 @@ export const searchQuerySchema = z
   );
 
 /** Part of a callsign, or a miscopied one. Text that no callsign contains matches nothing. */
-const callsignTextSchema = z
-  .string('Expected one value')
+const callsignTextSchema = singleValueSchema
   .transform(normalizeCallsignText)
   .pipe(z.string(`Expected 1 to ${MAX_CALLSIGN_LENGTH} characters`).min(1).max(MAX_CALLSIGN_LENGTH));
 
@@ -115,7 +93,7 @@ export const suggestQuerySchema = z.object({ prefix: callsignTextSchema });
 export const nearMissesParametersSchema = z.object({ call: callsignTextSchema });
 
 export const matchQuerySchema = z.object({
-  pattern: z.string('Expected one value').transform((text, context) => {
+  pattern: singleValueSchema.transform((text, context) => {
     const validation = validateCallsignPattern(text);
     if (validation.isValid) return validation.pattern;
     context.addIssue(validation.message);

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendarDate';
-import { operatorClassSchema } from '../records/operatorClass';
+import { OPERATOR_CLASSES } from '../records/operatorClass';
 import { ASSIGNMENT_STATES } from '../vanity/assignment';
 import { MAX_VANITY_CALLSIGN_COUNT } from '../vanity/vanityPattern';
+import { createChoiceField, createPageField, singleValueSchema } from './queryFields';
 
 export const VANITY_PAGE_SIZE = 50;
 export const VANITY_SORT_KEYS = ['callsign', 'date', 'morseWeight'] as const;
@@ -14,17 +15,12 @@ const assignmentStateSchema = z.enum(ASSIGNMENT_STATES);
 /** The parameters of `GET /vanity/search`. */
 export const vanitySearchQuerySchema = z.object({
   /** Text for `validateVanityPattern`. */
-  pattern: z.string().max(MAX_PATTERN_LENGTH),
-  state: assignmentStateSchema.optional(),
+  pattern: singleValueSchema.max(MAX_PATTERN_LENGTH, `Use at most ${MAX_PATTERN_LENGTH} characters`),
+  state: createChoiceField(ASSIGNMENT_STATES),
   /** The applicant's class, not the holder's. */
-  operClass: operatorClassSchema.optional(),
-  sort: z.enum(VANITY_SORT_KEYS).default('callsign'),
-  page: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(MAX_VANITY_CALLSIGN_COUNT / VANITY_PAGE_SIZE)
-    .default(1),
+  operClass: createChoiceField(OPERATOR_CLASSES),
+  sort: createChoiceField(VANITY_SORT_KEYS).default('callsign'),
+  page: createPageField(MAX_VANITY_CALLSIGN_COUNT / VANITY_PAGE_SIZE),
 });
 
 const vanityCallsignSchema = z.object({
