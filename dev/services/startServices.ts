@@ -39,6 +39,8 @@ export async function startServices({ databaseUrl, apiPort, isLive }: ServiceOpt
     if (standIns) resources.push(standIns);
     const settings = readSettings(settingsSchema, {
       LOG_LEVEL: 'warn',
+      // Property tests send hundreds of searches a second from the loopback address.
+      VANITY_LIMIT_PER_SECOND: '10000',
       ...process.env,
       ...standIns?.environment,
       DATABASE_URL: databaseUrl,

@@ -142,6 +142,38 @@ describe('rate limit', () => {
     await (await startClient()).get(QUERY_PATH).expect('RateLimit-Policy', `${50 * 2 * 60};w=60`);
   });
 
+  test('/vanity/search has its own limit per client and second, which precedes validation', async () => {
+    let currentTime = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => currentTime);
+    cleanups.push(() => clock.mockRestore());
+    const client = await startClient({ vanitySearchesPerSecond: 2 });
+    const requestPath = (path, address = '203.0.113.1') => client.get(path).set('X-Forwarded-For', address);
+
+    await requestPath('/vanity/search?pattern=*').expect(400).expect('RateLimit-Policy', '6000;w=60');
+    await requestPath('/Vanity/Search/?pattern=*').expect(400);
+    await requestPath('/vanity/search?pattern=*')
+      .expect(429, /2 vanity searches per second/)
+      .expect('Retry-After', '1');
+    await requestPath('/vanity/search?pattern=*', '203.0.113.2').expect(400);
+    await requestPath(QUERY_PATH).expect(200);
+    currentTime += 1000;
+    await requestPath('/vanity/search?pattern=*').expect(400);
+  });
+
+  test.each([
+    ['1x2 in area 4', 25],
+    ['K1???', 4],
+    ['???A?', 2],
+  ])('a limit of 25 admits the vanity pattern %s %d times in a second', async (pattern, expectedCount) => {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    cleanups.push(() => clock.mockRestore());
+    const client = await startClient({ vanitySearchesPerSecond: 25 });
+    const responses = await Promise.all(
+      Array.from({ length: 30 }, () => client.get('/vanity/search').query({ pattern })),
+    );
+    expect(responses.filter(({ status }) => status !== 429)).toHaveLength(expectedCount);
+  });
+
   test.each([
     ['two clients', {}, '203.0.113.1', '203.0.113.2'],
     ['two clients behind two private proxies', {}, '203.0.113.1, 10.0.0.7', '203.0.113.2, 10.0.0.7'],

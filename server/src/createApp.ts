@@ -18,6 +18,8 @@ export interface AppOptions extends DxRouterOptions {
   /** A hop count, or the addresses of the proxies whose `X-Forwarded-For` entries are trusted. */
   trustProxy: number | string[];
   requestsPerMinute: number;
+  /** Without it, only `requestsPerMinute` limits `/vanity/search`. */
+  vanitySearchesPerSecond?: number;
 }
 
 export function createApp(options: AppOptions): Express {
@@ -35,7 +37,7 @@ export function createApp(options: AppOptions): Express {
       createLicenseRouter(licenseRepository),
       createDxRouter(options),
       createReferenceDataRouter(pool),
-      createVanityRouter(vanityRepository),
+      createVanityRouter(vanityRepository, { searchesPerSecond: options.vanitySearchesPerSecond }),
       () => {
         throw new ApiError('not_found', 'no route matches the method and path');
       },

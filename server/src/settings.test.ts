@@ -32,6 +32,7 @@ test.each([
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '0.0.0.0/0'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
+  ['VANITY_LIMIT_PER_SECOND', '0'],
   ['HAMQTH_URL', 'localhost:9000'],
   ['LOTW_URL', 'http://app:secret@localhost'],
 ])('%s=%s is rejected in one line that names the setting and no secret', (name, value) => {

@@ -37,6 +37,7 @@ export const settingsSchema = z.object({
   PORT: portSchema.default(3000),
   TRUST_PROXY: trustProxySchema.default(['loopback', 'linklocal', 'uniquelocal']),
   RATE_LIMIT_PER_MINUTE: limitSchema.default(6000),
+  VANITY_LIMIT_PER_SECOND: limitSchema.default(25),
   DX_LOOKUP_LIMIT: limitSchema.default(150),
   LOG_LEVEL: z
     .string()

@@ -23,6 +23,7 @@ export async function startApi(settings: Settings, logger: Logger): Promise<Http
     logger,
     trustProxy: settings.TRUST_PROXY,
     requestsPerMinute: settings.RATE_LIMIT_PER_MINUTE,
+    vanitySearchesPerSecond: settings.VANITY_LIMIT_PER_SECOND,
     dxLookupLimit: settings.DX_LOOKUP_LIMIT,
   });
   const server = await startHttpServer(app, { host: settings.HOST, port: settings.PORT });

@@ -8,19 +8,27 @@ import {
 } from '@callsign-lookup/core';
 import { Router } from 'express';
 import { ApiError } from '../http/ApiError';
+import { getClientKey } from '../http/getClientKey';
 import { parseCallsignParameter } from '../http/parseCallsignParameter';
 import { parseRequest } from '../http/parseRequest';
 import { requireLoadedData } from '../http/requireLoadedData';
+import { createSearchLimiter } from './createSearchLimiter';
 import { searchCallsigns } from './searchCallsigns';
 import type { VanityRepository } from './VanityRepository';
 
-export function createVanityRouter(repository: VanityRepository, getTime: () => number = Date.now): Router {
+export function createVanityRouter(
+  repository: VanityRepository,
+  { searchesPerSecond = Infinity, getTime = Date.now } = {},
+): Router {
+  const admitSearch = createSearchLimiter(searchesPerSecond, getTime);
   return Router()
     .get('/vanity/search', async (request, response) => {
+      const chargeCallsigns = admitSearch(getClientKey(request));
       const query = parseRequest(vanitySearchQuerySchema, request.query);
       const validation = validateVanityPattern(query.pattern);
       if (!validation.isValid) throw new ApiError('invalid_request', `pattern: ${validation.message}`);
       const callsigns = listPatternCallsigns(validation.pattern, query.operClass);
+      chargeCallsigns(callsigns.length);
       const [licensesTime, applicationsTime] = await Promise.all([
         repository.findArchiveTime('licenses'),
         repository.findArchiveTime('applications'),

@@ -43,9 +43,9 @@ let app;
 beforeAll(async () => {
   database = await createTestDatabase();
   app = express().use(
-    createVanityRouter(createPostgresVanityRepository(database.pool), () =>
-      Date.parse('2025-10-01T16:00:00Z'),
-    ),
+    createVanityRouter(createPostgresVanityRepository(database.pool), {
+      getTime: () => Date.parse('2025-10-01T16:00:00Z'),
+    }),
     createErrorHandler(createLogger('silent')),
   );
 });
@@ -71,12 +71,15 @@ test('both routes are unavailable before the first ingest', async () => {
 });
 
 test.each([
-  [{}, /^pattern:/],
+  [{}, /^pattern: Expected one value$/],
+  [{ pattern: '?'.repeat(41) }, /^pattern: Use at most 40 characters$/],
   [{ pattern: '?4???' }, /limit is 50,000\. Fill in more characters, as in K4\?\?\?/],
   [{ pattern: "K1?' OR" }, /^pattern: Use letters/],
-  [{ pattern: 'K1??', page: 0 }, /^page:/],
-  [{ pattern: 'K1??', sort: 'name' }, /^sort:/],
-  [{ pattern: 'K1??', state: 'CT' }, /^state:/],
+  [{ pattern: 'K1??', page: 0 }, /^page: Expected a page from 1 to 1000$/],
+  [{ pattern: 'K1??', sort: 'name' }, /^sort: Choose one of callsign, /],
+  [{ pattern: 'K1??', state: 'CT' }, /^state: Choose one of assigned, /],
+  [{ pattern: 'K1??', operClass: 'E' }, /^operClass: Choose one of Novice, /],
+  [{ pattern: 'K1??', state: ['waiting', 'assigned'] }, /^state: Expected one value$/],
 ])('refuses %j', async (query, expectedMessage) => {
   const { body } = await request(app).get('/vanity/search').query(query).expect(400);
   expect(body).toEqual({ error: 'invalid_request', message: expect.stringMatching(expectedMessage) });
@@ -115,6 +118,15 @@ describe('with licenses', () => {
     expect(await listCallsigns({ pattern: 'K1??', state: 'waiting' })).toEqual(['K1AD']);
     expect(await listCallsigns({ pattern: 'K1??', operClass: 'General' })).toEqual([]);
     expect(await listCallsigns({ pattern: 'K1AA*', operClass: 'General' })).toHaveLength(26);
+  });
+
+  test('reads parameters in any letter case, and an empty one as absent', async () => {
+    expect(
+      await listCallsigns({ pattern: 'K1??', operClass: ' extra', state: 'WAITING', sort: 'morseweight' }),
+    ).toEqual(['K1AD']);
+    expect(await searchPattern({ pattern: 'K1??', operClass: '', state: '', sort: '', page: '' })).toEqual(
+      await searchPattern({ pattern: 'K1??' }),
+    );
   });
 
   test('sorts by date and by Morse weight, then by callsign', async () => {
