@@ -8,6 +8,9 @@ export type CallbookEntry = Omit<DxRecord, EntityField | 'dxccName'> & {
 };
 
 export interface DxProvider {
-  /** Resolves to `null` only when the callbook states that it has no entry. Rejects with `UpstreamError`. */
-  findEntry: (callsign: string) => Promise<CallbookEntry | null>;
+  /**
+   * Resolves to `null` only when the callbook states that it has no entry. Rejects with `UpstreamError`, or with the
+   * error of `beforeRequest`, which is awaited once, when the lookup is about to send its first request.
+   */
+  findEntry: (callsign: string, beforeRequest?: () => Promise<void>) => Promise<CallbookEntry | null>;
 }

@@ -6,6 +6,7 @@ import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { startLoopbackServer } from '../../../test/support/startLoopbackServer';
 import { startTestApi } from '../../../test/support/startTestApi';
 import { waitUntil } from '../../../test/support/waitUntil';
+import { runInTransaction } from '../database/runInTransaction';
 import { createHamQthProvider } from './createHamQthProvider';
 import { pruneDxCache } from './dxCache';
 
@@ -25,10 +26,10 @@ afterEach(async () => {
   interceptor.reset();
 });
 
-async function startClient({ timeoutMs = 30_000, ...options } = {}) {
+async function startClient({ timeoutMs = 30_000, credentials = STAND_IN_CREDENTIALS, ...options } = {}) {
   const dxProvider = createHamQthProvider({
     baseUrl: hamQth.url,
-    credentials: STAND_IN_CREDENTIALS,
+    credentials,
     timeoutMs,
   });
   const api = await startTestApi({ pool: database.pool, dxProvider, ...options });
@@ -38,6 +39,11 @@ async function startClient({ timeoutMs = 30_000, ...options } = {}) {
 
 function ageCache(interval) {
   return database.pool.query('UPDATE dx_cache SET expires_at = expires_at - $1::interval', [interval]);
+}
+
+async function countChargedLookups() {
+  const { rows } = await database.pool.query('SELECT sum(lookup_count) FROM dx_quotas');
+  return Number(rows[0].sum);
 }
 
 test('a known call in any letter case returns its record', async () => {
@@ -68,10 +74,11 @@ test.each(['123', '%2F%2F%2F', 'W1AW%2F..%2Flogin', 'A'.repeat(21), '%E0%A4%A'])
 );
 
 describe('cache', () => {
-  test('identical concurrent requests are sent upstream once', async () => {
+  test('identical concurrent requests are sent upstream and charged once', async () => {
     const client = await startClient();
     await Promise.all(Array.from({ length: 30 }, () => client.get('/dx/JA1XAA').expect(200)));
     expect(interceptor.countRequests('/callbook')).toBe(1);
+    expect(await countChargedLookups()).toBe(1);
   });
 
   test('a record and an unknown call are shared between API processes', async () => {
@@ -124,6 +131,19 @@ describe('provider faults', () => {
     await client.get('/dx/JA1XAA').expect(200);
   });
 
+  test('lookups during a backoff are not charged', async () => {
+    const client = await startClient({ dxLookupLimit: 2 });
+    interceptor.handler = (_request, response) => response.set('Retry-After', '600').sendStatus(503);
+    for (const letter of 'ABCD') await client.get(`/dx/DL9X${letter}`).expect(502);
+    expect(interceptor.requestPaths).toHaveLength(1);
+    expect(await countChargedLookups()).toBe(1);
+  });
+
+  test('a lookup without credentials is not charged', async () => {
+    await (await startClient({ credentials: null })).get('/dx/JA1XAA').expect(502);
+    expect(await countChargedLookups()).toBe(0);
+  });
+
   test('a hang is a 502 at the timeout', async () => {
     interceptor.handler = () => undefined;
     await (await startClient({ timeoutMs: 100 })).get('/dx/JA1XAA').expect(502, { error: 'upstream' });
@@ -170,4 +190,24 @@ test('one client has a quota of uncached lookups across all API processes', asyn
   await requestRecord(firstClient, 'DL1XAB', '203.0.113.2').expect(200);
   await database.pool.query("UPDATE dx_quotas SET window_end = window_end - interval '10 minutes'");
   await requestRecord(firstClient, 'G4XAD').expect(200);
+});
+
+test("a client's exhausted quota does not fail another client's concurrent lookup of the call", async () => {
+  const client = await startClient({ dxLookupLimit: 1 });
+  await client.get('/dx/DL1XAB').expect(200);
+  const querySpy = jest.spyOn(database.pool, 'query');
+  const lookups = [];
+  async function startLookup(lookup, expectedTable) {
+    querySpy.mockClear();
+    lookups.push(lookup.then(({ status }) => status));
+    await waitUntil(() => querySpy.mock.calls.some(([sql]) => JSON.stringify(sql).includes(expectedTable)));
+    await querySpy.mock.results[0].value;
+  }
+  await runInTransaction(database.pool, async (lockClient) => {
+    await lockClient.query('LOCK TABLE dx_quotas');
+    await startLookup(client.get('/dx/JA1XAA'), 'dx_quotas');
+    await startLookup(client.get('/dx/JA1XAA').set('X-Forwarded-For', '203.0.113.2'), 'dx_cache');
+  });
+  querySpy.mockRestore();
+  expect(await Promise.all(lookups)).toEqual([429, 200]);
 });

@@ -23,11 +23,11 @@ export function createDxRouter({ dxProvider, pool, logger, dxLookupLimit }: DxRo
   const readCountryTable = createCountryTableReader(pool);
   const pendingRefreshes = new Map<string, Promise<DxRecord | null>>();
 
-  async function refreshRecord(callsign: string): Promise<DxRecord | null> {
+  async function refreshRecord(callsign: string, clientKey: string): Promise<DxRecord | null> {
     // A concurrent refresh can have finished since the caller read the cache.
     const [cached, countryTable] = await Promise.all([readDxCache(pool, callsign), readCountryTable()]);
     if (cached?.isFresh) return cached.record;
-    const entry = await dxProvider.findEntry(callsign);
+    const entry = await dxProvider.findEntry(callsign, () => consumeDxQuota(pool, clientKey, dxLookupLimit));
     const record = entry && completeDxRecord(entry, countryTable);
     await writeDxCache(pool, callsign, record).catch((error: unknown) => {
       logger.warn({ error }, 'DX cache write failed');
@@ -35,11 +35,16 @@ export function createDxRouter({ dxProvider, pool, logger, dxLookupLimit }: DxRo
     return record;
   }
 
-  async function joinRefresh(callsign: string, clientKey: string): Promise<DxRecord | null> {
-    if (!pendingRefreshes.has(callsign)) await consumeDxQuota(pool, clientKey, dxLookupLimit);
-    const refresh =
-      pendingRefreshes.get(callsign) ??
-      refreshRecord(callsign).finally(() => pendingRefreshes.delete(callsign));
+  function joinRefresh(callsign: string, clientKey: string): Promise<DxRecord | null> {
+    const pendingRefresh = pendingRefreshes.get(callsign);
+    if (pendingRefresh)
+      return pendingRefresh.catch((error: unknown) => {
+        // An exceeded quota applies only to the client that started the refresh.
+        if (error instanceof ApiError && error.code === 'rate_limited')
+          return joinRefresh(callsign, clientKey);
+        throw error;
+      });
+    const refresh = refreshRecord(callsign, clientKey).finally(() => pendingRefreshes.delete(callsign));
     pendingRefreshes.set(callsign, refresh);
     return refresh;
   }

@@ -1,8 +1,9 @@
 import { gzipSync } from 'node:zlib';
-import { HOUR_MS } from '@callsign-lookup/core';
+import { HOUR_MS, MINUTE_MS } from '@callsign-lookup/core';
 import { createHamQthStandIn, STAND_IN_CREDENTIALS } from '../../../dev/services/hamQthStandIn';
 import { createInterceptor } from '../../../test/support/createInterceptor';
 import { startLoopbackServer } from '../../../test/support/startLoopbackServer';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { UpstreamError } from '../upstream/UpstreamError';
 import { createHamQthProvider } from './createHamQthProvider';
 
@@ -41,7 +42,7 @@ function interceptLookups(respond) {
 describe('login', () => {
   test('is shared by concurrent and later lookups', async () => {
     const provider = createProvider();
-    const entries = await Promise.all(CALLSIGNS.map(provider.findEntry));
+    const entries = await Promise.all(CALLSIGNS.map((callsign) => provider.findEntry(callsign)));
     await provider.findEntry('ZL1XAK');
     expect(entries.map(({ callsign }) => callsign)).toEqual(CALLSIGNS);
     expect(interceptor.countRequests('/login')).toBe(1);
@@ -59,15 +60,32 @@ describe('login', () => {
     const provider = createProvider();
     await provider.findEntry('JA1XAA');
     standIn = createHamQthStandIn();
-    const entries = await Promise.all(CALLSIGNS.map(provider.findEntry));
+    const entries = await Promise.all(CALLSIGNS.map((callsign) => provider.findEntry(callsign)));
     expect(entries.map(({ callsign }) => callsign)).toEqual(CALLSIGNS);
     expect(interceptor.countRequests('/login')).toBe(2);
   });
 
-  test('is not repeated after a second 401 in one lookup', async () => {
+  test('is not repeated for five minutes after a new token also gets a 401', async () => {
+    const provider = createProvider();
     interceptLookups((response) => response.status(401).json({ status: 401 }));
-    await expect(createProvider().findEntry('JA1XAA')).rejects.toThrow('HamQTH lookup returned HTTP 401');
+    for (const callsign of CALLSIGNS) await expect(provider.findEntry(callsign)).rejects.toThrow('HTTP 401');
     expect(interceptor.countRequests('/login')).toBe(2);
+    interceptor.reset();
+    currentTime += 5 * MINUTE_MS;
+    expect(await provider.findEntry('JA1XAA')).toMatchObject({ qth: 'Tokyo' });
+  });
+
+  test('that fails does not call beforeRequest of a lookup that waited for it', async () => {
+    const provider = createProvider();
+    const beforeRequest = jest.fn();
+    let loginResponse;
+    interceptor.handler = (_request, response) => (loginResponse = response);
+    const firstLookup = provider.findEntry('JA1XAA', beforeRequest);
+    await waitUntil(() => loginResponse);
+    const secondLookup = provider.findEntry('DL1XAB', beforeRequest);
+    loginResponse.sendStatus(503);
+    await Promise.allSettled([firstLookup, secondLookup]);
+    expect(beforeRequest).toHaveBeenCalledTimes(1);
   });
 
   test('is not attempted for an hour after the password is rejected', async () => {

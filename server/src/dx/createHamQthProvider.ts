@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@callsign-lookup/core';
+import { HOUR_MS, MINUTE_MS } from '@callsign-lookup/core';
 import { fetchUpstream, type UpstreamResponse } from '../upstream/fetchUpstream';
 import { parseRetryAfter } from '../upstream/parseRetryAfter';
 import { UpstreamError } from '../upstream/UpstreamError';
@@ -7,6 +7,7 @@ import { parseCallbookResponse, parseLoginResponse } from './hamQthResponses';
 
 /** Covers the login and the lookup together, and is shorter than the app's own 5 s timeout. */
 const LOOKUP_TIMEOUT_MS = 4_000;
+const REJECTED_TOKEN_BACKOFF_MS = 5 * MINUTE_MS;
 const MAX_BODY_BYTES = 256 * 1024;
 const APP_NAME = 'CallsignLookup';
 
@@ -39,15 +40,20 @@ export function createHamQthProvider({
     if (endTime > backoff.endTime) backoff = { endTime, reason };
   }
 
+  function assertRequestAllowed(): void {
+    if (credentials === null) throw new UpstreamError('HAMQTH_CALLSIGN and HAMQTH_PASSWORD are not both set');
+    if (getTime() < backoff.endTime)
+      throw new UpstreamError(
+        `${backoff.reason}; no request until ${new Date(backoff.endTime).toISOString()}`,
+      );
+  }
+
   async function sendRequest(
     path: string,
     deadline: number,
     init: { headers: Record<string, string>; method?: string; body?: string },
   ): Promise<UpstreamResponse> {
-    if (getTime() < backoff.endTime)
-      throw new UpstreamError(
-        `${backoff.reason}; no request until ${new Date(backoff.endTime).toISOString()}`,
-      );
+    assertRequestAllowed();
     const response = await fetchUpstream(`${baseUrl}/${path}`, {
       ...init,
       // A redirect would resend the password to another URL.
@@ -62,7 +68,6 @@ export function createHamQthProvider({
   }
 
   async function createSession(deadline: number): Promise<Session> {
-    if (credentials === null) throw new UpstreamError('HAMQTH_CALLSIGN and HAMQTH_PASSWORD are not both set');
     const response = await sendRequest('login', deadline, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
@@ -98,10 +103,15 @@ export function createHamQthProvider({
   }
 
   return {
-    async findEntry(callsign) {
+    async findEntry(callsign, beforeRequest) {
       const deadline = performance.now() + timeoutMs;
+      await pendingLogin;
+      assertRequestAllowed();
+      await beforeRequest?.();
       let response = await requestEntry(callsign, deadline);
       if (response.status === 401) response = await requestEntry(callsign, deadline);
+      if (response.status === 401)
+        startBackoff(REJECTED_TOKEN_BACKOFF_MS, 'HamQTH rejected a new token with HTTP 401');
       return parseCallbookResponse(response, getTime());
     },
   };
