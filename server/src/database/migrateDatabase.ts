@@ -1,8 +1,18 @@
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
+import { StartupError } from '../StartupError';
 import { runWithClient } from './runWithClient';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
+
+export function throwMigrationError(error: unknown): never {
+  // node-pg-migrate appends the stack trace of the cause to some messages, and drops its SQLSTATE.
+  const problem = (error as Error).message.split('\n')[0]!;
+  throw new StartupError(
+    `Cannot migrate the database (${problem}). DATABASE_URL must name a writable UTF-8 database that its role owns.`,
+    { cause: error },
+  );
+}
 
 /** Applies the pending migrations in one transaction. Concurrent callers wait for each other. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
@@ -17,6 +27,6 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
       singleTransaction: true,
       noLock: true,
       log: () => undefined,
-    });
+    }).catch(throwMigrationError);
   });
 }

@@ -3,15 +3,22 @@ import { StartupError } from '../StartupError';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** The constructor decodes `databaseUrl` and reads the certificate files that it names. */
+function createClient(databaseUrl: string): Client {
+  try {
+    return new Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  } catch (error) {
+    const problem = error instanceof URIError ? 'percent-encode each % as %25' : (error as Error).message;
+    throw new StartupError(`Invalid setting DATABASE_URL: ${problem}`);
+  }
+}
+
 /** Runs a start-up `operation` on a connection of its own. Throws `StartupError` if it cannot connect. */
 export async function runWithClient<Result>(
   databaseUrl: string,
   operation: (client: Client) => Promise<Result>,
 ): Promise<Result> {
-  const client = new Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  const client = createClient(databaseUrl);
   // The pending query rejects with the same error.
   client.on('error', () => undefined);
   await client.connect().catch((error: unknown) => {

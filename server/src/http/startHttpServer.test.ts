@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { connect } from 'node:net';
+import { connect, Server } from 'node:net';
 import request from 'supertest';
 import { startHttpServer } from './startHttpServer';
 
@@ -28,4 +28,20 @@ test('a port in use is reported with its setting', async () => {
     new RegExp(`^Cannot listen on port ${port} .*Set PORT`),
   );
   await server.close();
+});
+
+// The errors are simulated, because root can bind any port and a host name would need a DNS query.
+test.each([
+  ['EACCES', /Set PORT to 1024 or higher/],
+  ['EADDRNOTAVAIL', /Set HOST to/],
+  ['ENOTFOUND', /Set HOST to/],
+])('%s is reported with its setting', async (code, expectedMessage) => {
+  const listenSpy = jest.spyOn(Server.prototype, 'listen').mockImplementation(function () {
+    process.nextTick(() => this.emit('error', Object.assign(new Error(code), { code })));
+    return this;
+  });
+  const failedStart = startHttpServer(() => undefined, { host: HOST, port }).catch((error) => error);
+  listenSpy.mockRestore();
+  await server.close();
+  expect((await failedStart).message).toMatch(expectedMessage);
 });

@@ -13,6 +13,12 @@ export interface HttpServer {
   close: () => Promise<void>;
 }
 
+function getListenAdvice(errorCode: string | undefined): string {
+  if (errorCode === 'EADDRINUSE') return 'Set PORT to an unused port.';
+  if (errorCode === 'EACCES') return 'Set PORT to 1024 or higher.';
+  return 'Set HOST to an address of this machine, or unset it.';
+}
+
 /** Listens on `host`, or on every interface without it. `port` 0 selects an unused port. */
 export async function startHttpServer(
   listener: RequestListener,
@@ -34,9 +40,8 @@ export async function startHttpServer(
     listener(request, response);
   }).listen(port, host);
   await once(server, 'listening').catch((error: unknown) => {
-    throw new StartupError(
-      `Cannot listen on port ${port} (${(error as Error).message}). Set PORT to an unused port.`,
-    );
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot listen on port ${port} (${message}). ${getListenAdvice(code)}`);
   });
   const urlHost = host?.includes(':') ? `[${host}]` : (host ?? 'localhost');
   return {
