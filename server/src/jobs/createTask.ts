@@ -5,6 +5,9 @@ import { runWithAdvisoryLock } from '../database/runWithAdvisoryLock';
 import type { Logger } from '../logger';
 
 const RECONNECT_INTERVAL_MS = 1_000;
+const LOCK_RETRY_DELAY_MS = 2_000;
+/** The delay before attempt n + 1 is e^n seconds, so ten attempts span about 3.5 hours. */
+const MAX_ATTEMPTS = 10;
 
 interface JobContext {
   pool: Pool;
@@ -19,6 +22,14 @@ export interface ScheduledJob {
   /** A crontab pattern, in UTC. */
   schedule: string;
   run: (context: JobContext) => Promise<unknown>;
+}
+
+/**
+ * A job queued with these options replaces the queued job of the same `name`. If that job is locked, by a running
+ * or a killed worker, graphile-worker adds a new job and cancels the retries of the locked one.
+ */
+export function getJobOptions(name: string) {
+  return { jobKey: name, maxAttempts: MAX_ATTEMPTS };
 }
 
 async function waitForDatabase({ pool, logger, signal }: JobContext): Promise<void> {
@@ -38,7 +49,7 @@ export function createTask(
   queuePool: Pool,
   { pool, logger }: Omit<JobContext, 'signal'>,
 ): Task {
-  return async (_payload, { abortSignal }) => {
+  return async (_payload, { abortSignal, addJob }) => {
     const context = { pool, logger: logger.child({ job: job.name }), signal: abortSignal };
     try {
       // A graphile-worker named queue would stay locked for four hours after a crash.
@@ -46,7 +57,15 @@ export function createTask(
         queuePool,
         `job:${job.name}`,
         () => job.run(context),
-        () => context.logger.info('job skipped: another worker is running it'),
+        () => {
+          // This job has replaced the running one, which is therefore not retried if it fails.
+          context.logger.info('job postponed: another worker is running it');
+          return addJob(
+            job.name,
+            {},
+            { ...getJobOptions(job.name), runAt: new Date(Date.now() + LOCK_RETRY_DELAY_MS) },
+          );
+        },
       );
     } catch (error) {
       // The message can quote a download, and is stored in a text column, which rejects NUL.

@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { waitForJobs } from '../../../dev/services/waitForJobs';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { startDatabaseProxy } from '../../../test/support/startDatabaseProxy';
@@ -8,6 +10,7 @@ import { listScheduledJobs } from './listScheduledJobs';
 import { startWorker } from './startWorker';
 
 const NIGHTLY_JOB = listScheduledJobs({}).find(({ name }) => name === 'update_fcc_data');
+const RUNNABLE_JOB = { key: NIGHTLY_JOB.name, maxAttempts: 10 };
 const REAL_TIMERS =
   'hrtime nextTick performance queueMicrotask setImmediate clearImmediate setInterval clearInterval setTimeout clearTimeout';
 
@@ -40,21 +43,42 @@ async function listQueuedJobs() {
     .rows;
 }
 
+async function listRunnableJobs() {
+  const { rows } = await database.pool.query(
+    `SELECT key, max_attempts AS "maxAttempts" FROM graphile_worker.jobs
+     WHERE attempts < max_attempts AND locked_at IS NULL`,
+  );
+  return rows;
+}
+
+async function stopWorkers() {
+  for (const worker of resources.splice(0).reverse()) await worker.close();
+}
+
+/** Leaves the startup job queued for a retry, and no worker running. */
+async function queueFailedJob() {
+  const run = jest.fn().mockRejectedValue(new Error('invalid archive'));
+  await startTestWorker(run);
+  await waitUntil(() => run.mock.calls.length > 0);
+  await stopWorkers();
+}
+
 test('two workers run the nightly job once at its scheduled time', async () => {
   jest.useFakeTimers({ now: Date.parse('2025-10-01T04:29:59.950Z'), doNotFake: REAL_TIMERS.split(' ') });
   const run = jest.fn(async () => undefined);
-  for (const worker of [await startTestWorker(run), await startTestWorker(run)])
-    await waitForJobs(database.databaseUrl, worker.startupJobIds);
+  await startTestWorker(run);
+  await startTestWorker(run);
+  await waitUntil(async () => (await listQueuedJobs()).length === 0);
 
   run.mockClear();
   jest.setSystemTime(Date.parse('2025-10-01T04:30:00Z'));
   await waitUntil(async () => run.mock.calls.length > 0 && (await listQueuedJobs()).length === 0);
-  for (const worker of resources.splice(0)) await worker.close();
+  await stopWorkers();
   expect(run).toHaveBeenCalledTimes(1);
   expect(await listQueuedJobs()).toEqual([]);
 });
 
-test('a job that another worker is running is skipped, and stays queued when that worker stops', async () => {
+test('a job that another worker is running is postponed, and stays queued when that worker stops', async () => {
   const run = jest.fn(async ({ signal }) => {
     await once(signal, 'abort');
     signal.throwIfAborted();
@@ -64,8 +88,31 @@ test('a job that another worker is running is skipped, and stays queued when tha
   await waitForJobs(database.databaseUrl, (await startTestWorker(run)).startupJobIds);
   expect(run).toHaveBeenCalledTimes(1);
 
-  for (const worker of resources.splice(0).reverse()) await worker.close();
-  expect(await listQueuedJobs()).toEqual([{ attempts: 1, lockedAt: null }]);
+  await stopWorkers();
+  expect(await listRunnableJobs()).toEqual([RUNNABLE_JOB]);
+});
+
+test('three worker starts and the documented manual run leave one copy of a failing job', async () => {
+  for (let startCount = 0; startCount < 3; startCount++) await queueFailedJob();
+  expect(await listRunnableJobs()).toEqual([RUNNABLE_JOB]);
+
+  const manual = readFileSync(path.join(__dirname, '../../../docs/production.md'), 'utf8');
+  await database.pool.query(/SELECT graphile_worker\.add_job[^;]+/.exec(manual)[0]);
+  expect(await listRunnableJobs()).toEqual([RUNNABLE_JOB]);
+});
+
+test('a starting worker replaces a job that a killed worker has left locked', async () => {
+  await queueFailedJob();
+  await database.pool.query(
+    "UPDATE graphile_worker._private_jobs SET locked_at = now(), locked_by = 'killed'",
+  );
+  const run = jest.fn(async () => undefined);
+  await waitForJobs(database.databaseUrl, (await startTestWorker(run)).startupJobIds);
+  expect(run).toHaveBeenCalledTimes(1);
+
+  await stopWorkers();
+  await database.pool.query("SELECT graphile_worker.force_unlock_workers('{killed}')");
+  expect(await listRunnableJobs()).toEqual([]);
 });
 
 test('a job that loses every database connection is retried when they are restored', async () => {

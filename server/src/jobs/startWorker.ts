@@ -1,10 +1,9 @@
 import { Logger as QueueLogger, parseCronItems, run } from 'graphile-worker';
+import { throwMigrationError } from '../database/migrateDatabase';
 import { createJobPool } from '../database/pools';
 import type { Logger } from '../logger';
-import { createTask, type ScheduledJob } from './createTask';
+import { createTask, getJobOptions, type ScheduledJob } from './createTask';
 
-/** The delay before attempt n + 1 is e^n seconds, so ten attempts span about 3.5 hours. */
-const MAX_ATTEMPTS = 10;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' } as const;
 
 interface Worker {
@@ -34,15 +33,14 @@ export async function startWorker(
       jobs.map(({ name, schedule }) => ({
         task: name,
         match: schedule,
-        options: { maxAttempts: MAX_ATTEMPTS, backfillPeriod: 0 },
+        options: { ...getJobOptions(name), backfillPeriod: 0 },
       })),
     ),
     // Without batching, `stop` does not wait for a result's write, and a failed write is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  });
+  }).catch(throwMigrationError);
   const startupJobIds = [];
-  for (const { name } of jobs)
-    startupJobIds.push((await runner.addJob(name, {}, { maxAttempts: MAX_ATTEMPTS })).id);
+  for (const { name } of jobs) startupJobIds.push((await runner.addJob(name, {}, getJobOptions(name))).id);
   return {
     startupJobIds,
     stopped: runner.promise,
