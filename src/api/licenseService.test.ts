@@ -108,3 +108,24 @@ test('any text in the leaves gives a record that the device store accepts', () =
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test('an arbitrary body is rejected or gives a record that the device store accepts', () => {
+  const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.json());
+  const bodyArbitrary = fc.oneof(
+    textArbitrary,
+    fc
+      .tuple(textArbitrary, fc.nat(BODY_TEXT.length))
+      .map(([text, index]) => BODY_TEXT.slice(0, index) + text + BODY_TEXT.slice(index)),
+    fc
+      .tuple(fc.constantFrom(...Object.keys(createLicenseServiceBody())), fc.jsonValue())
+      .map(([key, value]) => JSON.stringify({ ...createLicenseServiceBody(), [key]: value })),
+  );
+  const property = fc.property(bodyArbitrary, (body) => {
+    try {
+      return licenseRecordSchema.safeParse(parseLicenseResponse(body, 1).record).success;
+    } catch (error) {
+      return /^(Syntax|Zod)Error$/.test(error.name);
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

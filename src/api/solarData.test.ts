@@ -1,3 +1,4 @@
+import { sunspotForecastSchema } from '@callsign-lookup/core';
 import fc from 'fast-check';
 import { formatSolarReport } from '../../dev/services/solarReportXml';
 import { parseSolarReport } from './solarReport';
@@ -123,5 +124,27 @@ describe('parseSunspotForecast', () => {
     ['a forecast without the current month', formatRows({ '2026-12': 85, '2027-01': -1 })],
   ])('rejects %s', (_name, body) => {
     expect(() => parseSunspotForecast(body, NOW)).toThrow();
+  });
+
+  test('arbitrary text is rejected or gives a forecast that the device store accepts', () => {
+    const validBody = formatRows({ '2027-01': 81.4, '2027-02': '77.5' });
+    const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.json(), fc.integer().map(String));
+    const property = fc.property(textArbitrary, fc.nat(validBody.length), (text, index) =>
+      [
+        text,
+        validBody.slice(0, index) + text + validBody.slice(index),
+        formatRows({ '2027-01': text }),
+      ].every((body) => {
+        try {
+          const forecast = parseSunspotForecast(body, NOW);
+          return (
+            sunspotForecastSchema.safeParse(forecast).success && '2027-01' in forecast.sunspotNumberByMonth
+          );
+        } catch (error) {
+          return /^(Syntax|Zod)Error$/.test(error.name) || error.message.includes('lacks the current month');
+        }
+      }),
+    );
+    fc.assert(property, { seed: 1, numRuns: 300 });
   });
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { renderCountryFile } from '../../../tools/countryTable/renderCountryFile';
 import { BUNDLED_COUNTRY_TABLE, createCountryTable, parseCountryFile } from '.';
 import { COUNTRY_TABLE_DATA } from './generated/countryTableData';
+import { parseCountryRow } from './parseCountryRow';
 
 const COUNTRY_FILE = renderCountryFile();
 const LINES = COUNTRY_FILE.trimEnd().split('\r\n');
@@ -76,4 +77,56 @@ test('rejects a file that is truncated at any offset', () => {
     expect(() => parseCountryFile(COUNTRY_FILE.slice(0, length))).toThrow(/^Country file/);
   });
   fc.assert(property, { seed: 1, numRuns: 20 });
+});
+
+describe('arbitrary text', () => {
+  const [firstLine] = LINES;
+  const textArbitrary = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({ unit: fc.constantFrom(...'A09 ,;=*-./()[]\n'), maxLength: 2 }),
+  );
+  const insertionArbitrary = fc
+    .tuple(textArbitrary, fc.nat(firstLine.length))
+    .map(([text, index]) => firstLine.slice(0, index) + text + firstLine.slice(index));
+
+  function isValidRegion({ dxcc, continent, cqZone, ituZone }) {
+    const isInRange = (value, maximum) => Number.isInteger(value) && value >= 1 && value <= maximum;
+    return isInRange(dxcc, 999) && isInRange(cqZone, 40) && isInRange(ituZone, 90) && continent === 'EU';
+  }
+
+  test('as a row or in a row gives valid values or an error that names the column', () => {
+    const property = fc.property(fc.oneof(textArbitrary, insertionArbitrary), (line) => {
+      try {
+        const row = parseCountryRow(line);
+        return (
+          Math.abs(row.lat) <= 90 &&
+          Math.abs(row.lon) <= 180 &&
+          /^[^\p{Cc},"]+$/u.test(row.name) &&
+          row.entries.every((entry) => /^[A-Z\d/]+$/.test(entry.text) && isValidRegion({ ...row, ...entry }))
+        );
+      } catch (error) {
+        return /^(expected 10|name|continent|(the )?entry|(CQ|ITU) zone|DXCC code|latitude|longitude) /.test(
+          error.message,
+        );
+      }
+    });
+    fc.assert(property, { seed: 1, numRuns: 1_000 });
+  });
+
+  test('in a file gives a readable table or a country file error', () => {
+    // One entry in each row keeps the file complete and quick to parse.
+    const otherRows = LINES.slice(1)
+      .map((line) => line.replace(/[^,]*$/, '=VER20270105;'))
+      .join('\n');
+    const parseWithRow = (line) => createCountryTable(parseCountryFile(`${line}\n${otherRows}`));
+    expect(parseWithRow(firstLine).findEntity(246)).not.toBeNull();
+    const property = fc.property(insertionArbitrary, (line) => {
+      try {
+        return isValidRegion(parseWithRow(line).findEntity(246));
+      } catch (error) {
+        return error.message.startsWith('Country file');
+      }
+    });
+    fc.assert(property, { seed: 1, numRuns: 200 });
+  });
 });
