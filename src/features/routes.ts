@@ -1,4 +1,4 @@
-import type { LookupMode, StationPosition } from '@callsign-lookup/core';
+import type { LookupMode, PathType, StationPosition } from '@callsign-lookup/core';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -9,7 +9,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** A deep link can omit `mode` and supply any text in either parameter. */
   Station: { callsign: string; mode?: LookupMode };
-  Map: { callsign: string; stationPosition: StationPosition };
+  Map: { callsign: string; stationPosition: StationPosition; pathType: PathType };
   BandOutlook: { callsign: string; stationPosition: StationPosition };
   PropagationGuide: undefined;
   CallsignResearch: { callsign: string };

@@ -92,3 +92,14 @@ test('the dial follows the compass to 067° magnetic for 090° true at a declina
   }
   await expectNoAccessibilityViolations(page);
 });
+
+test('the map opens on the path that is selected for aiming', async ({ page }) => {
+  await openStation(
+    page,
+    { latitude: 34.0522, longitude: -118.2437 },
+    { latitude: '35.6762', longitude: '139.6503' },
+  );
+  await page.getByRole('radio', { name: 'Long path' }).click();
+  await page.getByRole('button', { name: 'Open full-screen map' }).click();
+  await expect(getVisibleText(page, '126° SE')).toBeVisible();
+});

@@ -7,8 +7,8 @@ import {
   toMagneticBearing,
   type PathType,
   type StationPath,
+  type StationPosition,
 } from '@callsign-lookup/core';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../platform/useCurrentMinute';
 import { useSetting } from '../../store/hooks';
@@ -17,7 +17,6 @@ import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { useOrigin } from '../location/useOrigin';
-import type { StationProps } from '../map/StationMap';
 import { createPathReadout, MIN_REPORTED_UNCERTAINTY_DEGREES } from '../station/pathReadout';
 import { HeadingDial } from './HeadingDial';
 import { PathOption } from './PathOption';
@@ -41,12 +40,17 @@ function describeDeclination(declinationDegrees: number, date: Date): string {
   return `Magnetic declination at your end: ${angle} (WMM2025).${expiryNote}`;
 }
 
+interface AimCardProps {
+  stationPosition: StationPosition;
+  selectedPathType: PathType;
+  onSelectPathType: (pathType: PathType) => void;
+}
+
 /** Renders nothing without an origin or a heading: `PathPanel` gives the reason. */
-export function AimCard({ stationPosition }: StationProps) {
+export function AimCard({ stationPosition, selectedPathType, onSelectPathType }: AimCardProps) {
   const origin = useOrigin();
   const units = useSetting('units');
   const date = new Date(useCurrentMinute());
-  const [selectedPathType, setSelectedPathType] = useState<PathType>('short');
   if (!origin) return null;
 
   const path = computeStationPath(origin, stationPosition);
@@ -66,7 +70,7 @@ export function AimCard({ stationPosition }: StationProps) {
             distance={createPathReadout(origin, stationPosition, units, pathType).distance}
             declinationDegrees={declinationDegrees}
             isSelected={pathType === selectedPathType}
-            onSelect={() => setSelectedPathType(pathType)}
+            onSelect={() => onSelectPathType(pathType)}
           />
         ))}
       </View>

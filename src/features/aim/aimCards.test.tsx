@@ -1,5 +1,6 @@
 import { computeDestination, createGridPosition } from '@callsign-lookup/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { createTestLocation, createTestPlatform } from '../../../test/support/createTestPlatform';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -36,8 +37,9 @@ async function renderCards({
   platform.clock.setTime(Date.parse(time));
   function Cards() {
     useLocationRefresh();
+    const [selectedPathType, onSelectPathType] = useState('short');
     return [AimCard, SunCard].map((Card, index) => (
-      <Card key={index} callsign="K1ABC" stationPosition={stationPosition} />
+      <Card key={index} callsign="K1ABC" {...{ stationPosition, selectedPathType, onSelectPathType }} />
     ));
   }
   const { navigation } = await renderScreen(Cards, { platform });

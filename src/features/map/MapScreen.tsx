@@ -1,10 +1,4 @@
-import {
-  computeDaylight,
-  computeStationPath,
-  getPathLeg,
-  type PathType,
-  type Position,
-} from '@callsign-lookup/core';
+import { computeDaylight, computeStationPath, getPathLeg, type Position } from '@callsign-lookup/core';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../platform/useCurrentMinute';
@@ -37,7 +31,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
   const time = useCurrentMinute();
   const [size, handleLayout] = useLayoutSize();
   const [projection, setProjection] = useState<'mercator' | 'azimuthal'>('mercator');
-  const [pathType, setPathType] = useState<PathType>('short');
+  const [pathType, setPathType] = useState(params.pathType);
 
   const route = useMemo(
     () =>

@@ -15,7 +15,7 @@ import { useLayoutSize } from './useLayoutSize';
 
 export const STATION_MAP_HEIGHT = 190;
 
-export type StationProps = StackParams['Map'];
+export type StationProps = Omit<StackParams['Map'], 'pathType'>;
 
 function StaticMap({ callsign, stationPosition, size }: StationProps & { size: Size }) {
   const scene = useMemo(() => buildMapScene(callsign, stationPosition), [callsign, stationPosition]);
@@ -25,13 +25,13 @@ function StaticMap({ callsign, stationPosition, size }: StationProps & { size: S
   );
 }
 
-export function StationMap({ callsign, stationPosition }: StationProps) {
+export function StationMap({ callsign, stationPosition, pathType }: StackParams['Map']) {
   const navigation = useAppNavigation();
   const [size, handleLayout] = useLayoutSize();
   return (
     <Touchable
       style={[layout.panel, styles.frame]}
-      onPress={() => navigation.navigate('Map', { callsign, stationPosition })}
+      onPress={() => navigation.navigate('Map', { callsign, stationPosition, pathType })}
     >
       {/* React Native would flatten this view and discard its label. */}
       <View

@@ -45,7 +45,7 @@ export const BASE_LAYERS: ShapeLayer[] = [
 
 export const NIGHT_LAYERS: ShapeLayer[] = [
   { shape: 'night', color: mapColors.night, opacity: 0.48 },
-  { shape: 'greyLine', color: mapColors.greyLine, opacity: 0.13 },
+  { shape: 'greyLine', color: mapColors.greyLine, opacity: 0.26 },
   { shape: 'terminator', color: mapColors.greyLine, opacity: 0.45, strokeWidth: 0.8 },
 ];
 

@@ -41,7 +41,7 @@ async function renderMap(Screen, { stationPosition = TOKYO_STATION, myGrid = 'DM
   }
   const result = await renderScreen(ScreenWithLocation, {
     platform,
-    params: { callsign: 'JA1XAA', stationPosition },
+    params: { callsign: 'JA1XAA', stationPosition, pathType: 'short' },
   });
   const layout = { width: 390, height: Screen === MapScreen ? 550 : 190 };
   act(() => getByTestId('map-frame').props.onLayout({ nativeEvent: { layout } }));
@@ -64,6 +64,7 @@ describe('StationMap', () => {
     expect(navigation.getCurrentRoute().params).toEqual({
       callsign: 'JA1XAA',
       stationPosition: TOKYO_STATION,
+      pathType: 'short',
     });
     expect(navigation.getCurrentRoute().name).toBe('Map');
   });

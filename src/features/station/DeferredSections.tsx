@@ -1,5 +1,5 @@
-import type { StationPosition } from '@callsign-lookup/core';
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import type { PathType, StationPosition } from '@callsign-lookup/core';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { AimCard } from '../aim/AimCard';
@@ -12,11 +12,11 @@ const CARDS_STAGE = 1;
 const MAP_STAGE = 2;
 
 const MemoizedStationMap = memo(StationMap);
+const MemoizedAimCard = memo(AimCard);
 
-const PathCards = memo(function PathCards(station: StationProps) {
+const ConditionCards = memo(function ConditionCards(station: StationProps) {
   return (
     <>
-      <AimCard {...station} />
       <BandOutlookCard {...station} />
       <SunCard {...station} />
     </>
@@ -35,6 +35,7 @@ interface DeferredSectionsProps {
 /** The map and the cards, which mount and update only after the screen's text. */
 export function DeferredSections({ callsign, stationPosition, canMount, children }: DeferredSectionsProps) {
   const stage = useMountStage(MAP_STAGE, canMount);
+  const [pathType, setPathType] = useState<PathType>('short');
   const station = useDeferredValue(
     useMemo(() => stationPosition && { callsign, stationPosition }, [callsign, stationPosition]),
   );
@@ -42,12 +43,21 @@ export function DeferredSections({ callsign, stationPosition, canMount, children
     <>
       {station &&
         (stage >= MAP_STAGE ? (
-          <MemoizedStationMap {...station} />
+          <MemoizedStationMap {...station} pathType={pathType} />
         ) : (
           <View style={[layout.panel, styles.mapPlaceholder]} />
         ))}
       {children}
-      {station && stage >= CARDS_STAGE && <PathCards {...station} />}
+      {station && stage >= CARDS_STAGE && (
+        <>
+          <MemoizedAimCard
+            stationPosition={station.stationPosition}
+            selectedPathType={pathType}
+            onSelectPathType={setPathType}
+          />
+          <ConditionCards {...station} />
+        </>
+      )}
     </>
   );
 }
