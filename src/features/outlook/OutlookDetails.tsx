@@ -37,7 +37,7 @@ export function AssumptionsCard({ inputs: { solarInput, stationPosition } }: { i
           `The station's position is not known, so the path ends at the center of its ${getEstimateName(stationPosition)!}.`,
         ]
       : []),
-    'US limits are applied. 30 m: 200 W and no SSB. 60 m: 100 W ERP on the channels, and 9.15 W ERP for FT8.',
+    'US limits are applied. 30\u00A0m: 200\u00A0W and no SSB. 60\u00A0m: 100\u00A0W ERP on the channels, and 9.15\u00A0W ERP for FT8.',
     'Calculated on this phone by a model fitted to VOACAP, so your position is not sent anywhere. Long-path estimates are the least reliable.',
   ];
   return (

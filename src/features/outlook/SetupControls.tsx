@@ -18,7 +18,7 @@ const ANTENNA_OPTIONS = ANTENNA_TYPES.map((value) => ({ value, label: ANTENNA_LA
 const ANTENNA_DESCRIPTIONS: Record<AntennaType, string> = {
   compromise: 'A mobile whip, small loop or indoor antenna.',
   wire: 'A dipole, end-fed wire or full-size vertical.',
-  beam: 'A three-element beam on 20 to 10 m, and a wire on the lower bands.',
+  beam: 'A three-element beam on 20 to 10\u00A0m, and a wire on the lower bands.',
 };
 
 function SetupField<Value>(props: SelectProps<Value>) {

@@ -11,11 +11,12 @@ import {
   type OperatingSetup,
   type SolarInput,
 } from '@callsign-lookup/core';
+import { NO_BREAK_SPACE } from '../../ui/text';
 
 export const ANTENNA_LABELS: Record<AntennaType, string> = { compromise: 'Whip', wire: 'Wire', beam: 'Beam' };
 
 export function formatBand(band: HfBand): string {
-  return band.replace('m', ' m');
+  return band.replace('m', `${NO_BREAK_SPACE}m`);
 }
 
 /** Formats as "23:00 UTC". */
@@ -43,7 +44,7 @@ export function formatRecommendation(recommendation: BandRecommendation): string
 }
 
 export function formatSetup({ mode, powerWatts, antenna }: OperatingSetup): string {
-  return `${mode} · ${powerWatts} W · ${ANTENNA_LABELS[antenna]} antenna`;
+  return `${mode} · ${powerWatts}${NO_BREAK_SPACE}W · ${ANTENNA_LABELS[antenna]} antenna`;
 }
 
 /** Formats as "06:00–09:00, 22:00–02:00". Each range ends when its last open hour does. */
@@ -69,8 +70,8 @@ export function formatSolarInput({ smoothedSunspotNumber, source, isClamped }: S
 /** Spells out the units and symbols that screen readers mispronounce. */
 export function expandForSpeech(text: string): string {
   return text
-    .replace(/(\d) m\b/g, '$1 meters')
-    .replace(/(\d) W\b/g, '$1 watts')
+    .replace(/(\d)\sm\b/g, '$1 meters')
+    .replace(/(\d)\sW\b/g, '$1 watts')
     .replaceAll('–', ' to ')
     .replaceAll(' · ', ', ');
 }

@@ -24,9 +24,9 @@ export const SOLAR_INDICES: SolarIndex[] = [
     explanation:
       'How hard the sun is charging the ionosphere. Higher is better: it opens the higher bands and keeps them open later.',
     levels: [
-      { minValue: 0, range: '0–89', meaning: 'Low. Look on 20 m and the lower bands.', tone: 'warning' },
-      { minValue: 90, range: '90–149', meaning: 'Moderate. 17 and 15 m open by day.', tone: 'positive' },
-      { minValue: 150, range: '150+', meaning: 'High. 12 and 10 m open worldwide.', tone: 'positive' },
+      { minValue: 0, range: '0–89', meaning: 'Low. Look on 20\u00A0m and the lower bands.', tone: 'warning' },
+      { minValue: 90, range: '90–149', meaning: 'Moderate. 17 and 15\u00A0m open by day.', tone: 'positive' },
+      { minValue: 150, range: '150+', meaning: 'High. 12 and 10\u00A0m open worldwide.', tone: 'positive' },
     ],
   },
   {
