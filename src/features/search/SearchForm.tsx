@@ -25,7 +25,7 @@ const CLASS_OPTIONS = [
 
 type FieldName = keyof typeof EMPTY_VALUES;
 
-/** `onSearch` receives `null` when the form is cleared. */
+/** `onSearch` receives `null` when the form is cleared or rejected. */
 export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null) => void }) {
   const [values, setValues] = useState(EMPTY_VALUES);
   const [errors, setErrors] = useState<z.core.$ZodFlattenedError<SearchQuery> | null>(null);
@@ -36,7 +36,7 @@ export function SearchForm({ onSearch }: { onSearch: (query: SearchQuery | null)
     const result = searchQuerySchema.safeParse(values);
     setErrors(result.success ? null : z.flattenError(result.error));
     Keyboard.dismiss();
-    if (result.success) onSearch(result.data);
+    onSearch(result.data ?? null);
   });
 
   function clearForm() {

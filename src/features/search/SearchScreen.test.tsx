@@ -37,6 +37,16 @@ describe('Advanced Search', () => {
     expect(fetchMock).not.toHaveBeenCalled();
   });
 
+  test('removes the previous results when the form is rejected', async () => {
+    mockServices(() => createPage(1, false, 'K1AA'));
+    await renderScreen(SearchScreen);
+    searchByName();
+    await screen.findByText('K1AA');
+    fillField('ZIP', '061');
+    searchByName('Ashgrove');
+    expect(countRows()).toBe(0);
+  });
+
   test('sends every field as text', async () => {
     const fetchMock = mockServices(() => createPage(1, false));
     await renderScreen(SearchScreen);
