@@ -28,7 +28,8 @@ test('no control of a hidden tab or a covered screen takes the focus', async ({ 
 
   await lookUpCallsign(page, 'W1AW');
   await expect(page.getByTestId('station-name')).toBeVisible();
-  await expect(page.getByTestId('home')).toBeHidden();
+  await expect(page.getByLabel('Lookup mode')).toBeAttached();
+  await expect(page.getByLabel('Lookup mode')).toBeHidden();
   expect(await listFocusableHiddenControls(page)).toEqual([]);
 });
 

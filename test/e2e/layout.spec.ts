@@ -131,3 +131,25 @@ for (const [description, path, location] of [
     await expect(page.getByTestId('station-name')).toBeInViewport({ ratio: 0.4 });
   });
 }
+
+test('a location without a grid has the full width at 200% text', async ({ page }) => {
+  await page.goto(`/station/${SAMPLE_CALLSIGNS.person}/P`);
+  const caption = getVisibleText(page, /their home call area/);
+  await expect(caption).toBeVisible();
+  await applyLargeText(page);
+  expect((await caption.boundingBox()).width).toBe(
+    (await page.getByTestId('station-location').boundingBox()).width,
+  );
+});
+
+test('a field error of Search is in view above the keyboard at 200% text', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByRole('radio', { name: 'Vanity Check' }).click();
+  await page.getByRole('textbox', { name: 'Vanity call' }).fill('WIAW');
+  await page.setViewportSize({ width: 320, height: 358 });
+  await page.keyboard.press('Enter');
+  await applyLargeText(page);
+  await expect(getVisibleText(page, 'Not a valid callsign')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'W 1 A W' }).click();
+  await expect(page.getByRole('radio', { name: 'Advanced Search' })).toBeVisible();
+});

@@ -84,7 +84,7 @@ describe('callsign field', () => {
 
   test('gets the space of the title while the keyboard leaves little height', async () => {
     await renderHome();
-    fireEvent(screen.getByTestId('home'), 'layout', { nativeEvent: { layout: { height: 308 } } });
+    fireEvent(screen.getByTestId('tab-screen'), 'layout', { nativeEvent: { layout: { height: 308 } } });
     expect(screen.getByText('Callsign Lookup')).toBeVisible();
     fireEvent(getField(), 'focus');
     expect(screen.queryByText('Callsign Lookup')).toBeNull();

@@ -1,8 +1,6 @@
-import { memo, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
-import { layout } from '../../ui/layout';
+import { RefreshControl } from 'react-native';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { TabScreen } from '../../ui/TabScreen';
+import { HiddenWhileCompact, TabScreen } from '../../ui/TabScreen';
 import { colors } from '../../ui/tokens';
 import { AdSlot } from '../ads/AdSlot';
 import { RecentLookups } from '../history/RecentLookups';
@@ -13,11 +11,7 @@ import { LookupPanel } from './LookupPanel';
 /** When the keyboard leaves less height than this, the title and the ad give their space to the suggestions. */
 const MIN_REGULAR_HEIGHT = 520;
 
-const HomeContent = memo(function HomeContent({
-  onFocusChange,
-}: {
-  onFocusChange: (isFocused: boolean) => void;
-}) {
+function HomeContent() {
   const { refreshSolarData, isRefreshing } = usePropagationRefresh();
   return (
     <ScrollContent
@@ -31,29 +25,20 @@ const HomeContent = memo(function HomeContent({
         />
       }
     >
-      <LookupPanel onFocusChange={onFocusChange} />
+      <LookupPanel />
       <PropagationStrip />
       <RecentLookups />
     </ScrollContent>
   );
-});
+}
 
 export function HomeScreen() {
-  const [isFieldFocused, setIsFieldFocused] = useState(false);
-  const [isShort, setIsShort] = useState(false);
-  const isCompact = isFieldFocused && isShort;
   return (
-    <View
-      testID="home"
-      style={layout.fill}
-      onLayout={(event) => setIsShort(event.nativeEvent.layout.height < MIN_REGULAR_HEIGHT)}
-    >
-      <TabScreen title="Callsign Lookup" isTitleHidden={isCompact}>
-        <HomeContent onFocusChange={setIsFieldFocused} />
-        <View style={isCompact && layout.hidden}>
-          <AdSlot />
-        </View>
-      </TabScreen>
-    </View>
+    <TabScreen title="Callsign Lookup" minRegularHeight={MIN_REGULAR_HEIGHT}>
+      <HomeContent />
+      <HiddenWhileCompact>
+        <AdSlot />
+      </HiddenWhileCompact>
+    </TabScreen>
   );
 }

@@ -18,10 +18,10 @@ interface LookupFieldProps {
   /** A keystroke calls this in a transition. */
   onChangeText: (text: string) => void;
   onSubmit: (text: string) => void;
-  onFocusChange: (isFocused: boolean) => void;
+  onFocus: () => void;
 }
 
-export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange }: LookupFieldProps) {
+export function LookupField({ text, error, onChangeText, onSubmit, onFocus }: LookupFieldProps) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const accentStyle = useToneStyle('accent');
   const [typedText, setTypedText] = useOptimistic(text);
@@ -54,8 +54,7 @@ export function LookupField({ text, error, onChangeText, onSubmit, onFocusChange
       // The keyboard stays open after a rejected submission, so that the text can be corrected.
       submitBehavior="submit"
       onSubmitEditing={submitText}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
+      onFocus={onFocus}
       accessory={<FieldButtons hasText={typedText !== ''} onClear={clearText} onSubmit={submitText} />}
     />
   );

@@ -24,7 +24,7 @@ const HINTS: Record<LookupMode, string> = {
 };
 
 /** Holds the typed text, so that a keystroke renders nothing else on Home. */
-export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: boolean) => void }) {
+export function LookupPanel() {
   const navigation = useAppNavigation();
   const { settings } = useDeviceStore();
   const mode = useSetting('lastVfo');
@@ -60,11 +60,6 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
     [changeText, navigation, settings],
   );
 
-  function changeFocus(isFocused: boolean) {
-    if (isFocused) setHasBeenFocused(true);
-    onFocusChange(isFocused);
-  }
-
   const submitText = useCallback(
     (submittedText: string) => {
       const isPattern = mode === 'US' && isCallsignPattern(submittedText);
@@ -98,7 +93,7 @@ export function LookupPanel({ onFocusChange }: { onFocusChange: (isFocused: bool
             error={error}
             onChangeText={changeText}
             onSubmit={submitText}
-            onFocusChange={changeFocus}
+            onFocus={() => setHasBeenFocused(true)}
           />
           <View style={hasReadout ? styles.readout : layout.hidden}>{hasReadout && readout}</View>
         </View>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { TabScreen } from '../../ui/TabScreen';
+import { HiddenWhileCompact, TabScreen } from '../../ui/TabScreen';
 import { spacing } from '../../ui/tokens';
 import { VanityPanel } from '../vanity/VanityPanel';
 import { AdvancedSearchPanel } from './AdvancedSearchPanel';
@@ -32,14 +32,16 @@ export function SearchScreen() {
 
   return (
     <TabScreen title="Search">
-      <View style={[layout.contentColumn, styles.selector]}>
-        <SegmentedControl
-          label="Kind of search"
-          options={PANELS}
-          value={selectedPanel}
-          onChange={selectPanel}
-        />
-      </View>
+      <HiddenWhileCompact>
+        <View style={[layout.contentColumn, styles.selector]}>
+          <SegmentedControl
+            label="Kind of search"
+            options={PANELS}
+            value={selectedPanel}
+            onChange={selectPanel}
+          />
+        </View>
+      </HiddenWhileCompact>
       {PANELS.map(({ value, element }) => (
         <View key={value} style={value === selectedPanel ? layout.fill : layout.hidden}>
           {mountedPanels.includes(value) && element}

@@ -11,13 +11,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
-import { joinDetails } from '../../ui/text';
+import { joinDetails, NO_BREAK_SPACE } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { GridField } from '../location/GridField';
 import { useCountryTable } from '../prefix/useCountryTable';
 import { describeLocation, describePositionSource } from './describeLocation';
 import type { StationPrefix } from './resolveStationPrefix';
+
+/** At a large text size, a button of this length wraps under the location instead of narrowing it. */
+const GRID_LABEL_LENGTH = 6;
 
 interface StationLocationProps {
   query: ParsedCallsign;
@@ -65,10 +68,11 @@ export const StationLocation = memo(function StationLocation({
           onPress={() => setIsEditing(!isEditing)}
         >
           <AppText
-            variant={grid ? 'callsign' : 'small'}
+            variant="callsign"
+            tone={grid ? 'primary' : 'secondary'}
             aria-label={`Grid ${grid ? spellCallsign(grid) : 'unknown'}, edit`}
           >
-            {grid ?? 'Grid'}
+            {(grid ?? 'Grid').padEnd(GRID_LABEL_LENGTH, NO_BREAK_SPACE)}
           </AppText>
           <Icon icon={Pencil} size={14} />
         </Touchable>
