@@ -145,6 +145,6 @@ describe('parseSunspotForecast', () => {
         }
       }),
     );
-    fc.assert(property, { seed: 1, numRuns: 300 });
+    fc.assert(property, { seed: 1, examples: [['1e999', 0]], numRuns: 300 });
   });
 });

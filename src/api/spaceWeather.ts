@@ -19,7 +19,8 @@ export function parseSunspotForecast(json: string, fetchedAt: number): SunspotFo
     JSON.parse(json.trim()),
   )) {
     // NOAA writes -1 for a missing value, and some of its products write numbers as text.
-    if (sunspotNumber !== null && sunspotNumber >= 0) forecast.sunspotNumberByMonth[month] = sunspotNumber;
+    if (sunspotNumber !== null && Number.isFinite(sunspotNumber) && sunspotNumber >= 0)
+      forecast.sunspotNumberByMonth[month] = sunspotNumber;
   }
   if (getForecastSunspotNumber(forecast, fetchedAt) === undefined)
     throw new Error(
