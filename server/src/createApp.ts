@@ -18,8 +18,7 @@ export interface AppOptions extends DxRouterOptions {
   /** A hop count, or the addresses of the proxies whose `X-Forwarded-For` entries are trusted. */
   trustProxy: number | string[];
   requestsPerMinute: number;
-  /** Without it, only `requestsPerMinute` limits `/vanity/search`. */
-  vanitySearchesPerSecond?: number;
+  vanitySearchesPerSecond: number;
 }
 
 export function createApp(options: AppOptions): Express {

@@ -15,6 +15,7 @@ export function startTestApi(options: Pick<AppOptions, 'pool'> & Partial<AppOpti
     logger: createLogger('silent'),
     trustProxy: defaults.TRUST_PROXY,
     requestsPerMinute: defaults.RATE_LIMIT_PER_MINUTE,
+    vanitySearchesPerSecond: defaults.VANITY_LIMIT_PER_SECOND,
     dxLookupLimit: defaults.DX_LOOKUP_LIMIT,
     ...options,
   });
