@@ -67,7 +67,7 @@ test.describe('with location granted in Connecticut', () => {
     await page.route('**/services/**', (route) => route.abort());
     await page.reload();
     await expect(card.getByText('FT8 · 500 W · Beam antenna')).toBeVisible();
-    await expect(card.getByText(/^(Best now|Next opening): \d\d\sm/)).toBeVisible();
+    await expect(card.getByText(/^(Best now|Next opening): \d\d\u00A0m/)).toBeVisible();
     await expect(getVisibleText(page, 'Monthly estimate for the short path')).toBeVisible();
   });
 });

@@ -99,7 +99,7 @@ test('a compound call from a link shows its holder abroad, and takes the grid th
 }) => {
   await page.goto('/station/la/hb9hjq');
   await expect(getName(page)).toHaveText('Reto Amstalden');
-  await expect(getLocation(page)).toHaveText(/Norway.*Estimate from the prefixGrid\s*$/);
+  await expect(getLocation(page)).toHaveText(/Norway.*Estimate from the prefixGrid\u00A0{2}$/);
   await expect(getRecord(page)).toContainText('Home gridJN36rw');
 
   await page.getByRole('button', { name: 'Grid unknown' }).click();
@@ -118,7 +118,7 @@ test('the FCC copy answers while the license service is down', async ({ page }) 
   await expect(getVisibleText(page, 'Lookup service unavailable')).toBeVisible();
   await expect(getName(page)).toHaveText(/^Sample, Pat/);
   await expect(getRecord(page)).toHaveText(new RegExp(`FCC database copy of ${DATE_PATTERN}$`));
-  await expect(getLocation(page)).toHaveText(/Approximate: ZIP code centerEM59\s*$/);
+  await expect(getLocation(page)).toHaveText(/Approximate: ZIP code centerEM59\u00A0{2}$/);
 
   await page.unroute(LICENSE_SERVICE_PATTERN);
   await page.getByRole('button', { name: 'Try again' }).click();

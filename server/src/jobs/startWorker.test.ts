@@ -90,6 +90,7 @@ test('a job that another worker is running is postponed, and stays queued when t
 
   await stopWorkers();
   expect(await listRunnableJobs()).toEqual([RUNNABLE_JOB]);
+  expect((await listQueuedJobs()).filter(({ lockedAt }) => lockedAt !== null)).toEqual([]);
 });
 
 test('three worker starts and the documented manual run leave one copy of a failing job', async () => {

@@ -168,11 +168,16 @@ describe('AimCard', () => {
   });
 
   test.each([
-    ['an approximate origin', computeDestination(NEW_ZEALAND, 0, 102), /could be in any direction/],
-    ['the antipode', { lat: 40.5, lon: -5 }, /opposite you on the globe/],
-  ])('qualifies the heading to a grid square that overlaps %s', async (_, position, expectedText) => {
+    [
+      'an approximate origin',
+      APPROXIMATE_FIX,
+      computeDestination(NEW_ZEALAND, 0, 102),
+      /could be in any direction/,
+    ],
+    ['the antipode', NEW_ZEALAND, { lat: 40.5, lon: -5 }, /opposite you on the globe/],
+  ])('qualifies the heading to a grid square that overlaps %s', async (_, origin, position, expectedText) => {
     const stationPosition = { position, precision: 'grid', grid: null, radiusKm: 100 };
-    await renderCards({ origin: APPROXIMATE_FIX, stationPosition });
+    await renderCards({ origin, stationPosition });
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { AccessibilityInfo, RefreshControl } from 'react-native';
 import { createLicenseSummary } from '../../../test/support/createLicenseSummary';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { listAnnouncements } from '../../../test/support/listAnnouncements';
@@ -127,7 +127,10 @@ describe('prefix answer', () => {
   test('is announced when typing pauses', async () => {
     await renderHome();
     await typeAndWait('JA1');
-    expect(listAnnouncements().at(-1)).toBe('Japan, Asia, CQ 25, ITU 45, Estimate from the prefix');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      'Japan, Asia, CQ 25, ITU 45, Estimate from the prefix',
+      { queue: true },
+    );
   });
 
   test('reads the stored country table when the field gets the focus, not at launch', async () => {
