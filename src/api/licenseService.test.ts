@@ -1,5 +1,6 @@
 import { licenseRecordSchema } from '@callsign-lookup/core';
 import fc from 'fast-check';
+import { insertText } from '../../test/support/insertText';
 import { createLicenseServiceBody } from '../../test/support/licenseServiceBodies';
 import { mockServices } from '../../test/support/mockServices';
 import { createLicenseRecord } from '../../test/support/stationRecords';
@@ -115,7 +116,7 @@ test('an arbitrary body is rejected or gives a record that the device store acce
     textArbitrary,
     fc
       .tuple(textArbitrary, fc.nat(BODY_TEXT.length))
-      .map(([text, index]) => BODY_TEXT.slice(0, index) + text + BODY_TEXT.slice(index)),
+      .map(([text, index]) => insertText(BODY_TEXT, index, text)),
     fc
       .tuple(fc.constantFrom(...Object.keys(createLicenseServiceBody())), fc.jsonValue())
       .map(([key, value]) => JSON.stringify({ ...createLicenseServiceBody(), [key]: value })),

@@ -1,6 +1,7 @@
 import { sunspotForecastSchema } from '@callsign-lookup/core';
 import fc from 'fast-check';
 import { formatSolarReport } from '../../dev/services/solarReportXml';
+import { insertText } from '../../test/support/insertText';
 import { parseSolarReport } from './solarReport';
 import { parseSunspotForecast } from './spaceWeather';
 
@@ -130,11 +131,7 @@ describe('parseSunspotForecast', () => {
     const validBody = formatRows({ '2027-01': 81.4, '2027-02': '77.5' });
     const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.json(), fc.integer().map(String));
     const property = fc.property(textArbitrary, fc.nat(validBody.length), (text, index) =>
-      [
-        text,
-        validBody.slice(0, index) + text + validBody.slice(index),
-        formatRows({ '2027-01': text }),
-      ].every((body) => {
+      [text, insertText(validBody, index, text), formatRows({ '2027-01': text })].every((body) => {
         try {
           const forecast = parseSunspotForecast(body, NOW);
           return (

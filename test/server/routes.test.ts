@@ -18,6 +18,7 @@ import request from 'supertest';
 import { SAMPLE_DX_STATIONS } from '../../dev/services/sampleDxStations';
 import { startServices } from '../../dev/services/startServices';
 import { createTestDatabase } from '../support/createTestDatabase';
+import { insertText } from '../support/insertText';
 
 let database;
 let services;
@@ -90,10 +91,7 @@ describe('property: arbitrary text gives a valid body or a 4xx', () => {
   function createArbitraryValue(validValue) {
     const editedValue = fc
       .tuple(fc.nat(validValue.length), arbitraryText)
-      .map(
-        ([index, text]) =>
-          validValue.slice(0, index) + [...text].slice(0, 2).join('') + validValue.slice(index),
-      );
+      .map(([index, text]) => insertText(validValue, index, [...text].slice(0, 2).join('')));
     const malformedEncoding = fc.constantFrom('%', '%zz', '%C0%80', '%ED%A0%80', `a&${validValue}[]=`);
     return fc.oneof(
       { weight: 9, arbitrary: fc.oneof(arbitraryText, editedValue).map(encodeURIComponent) },

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import vectors from '../../../test/fixtures/vectors/base-callsign.json';
+import { insertText } from '../../../test/support/insertText';
 import {
   formatPhonetics,
   isUsCallsign,
@@ -102,7 +103,7 @@ describe('validateCallsignInput', () => {
   test('ignores a space at any index of a standard callsign', () => {
     fc.assert(
       fc.property(fc.stringMatching(/^[2-9]?[A-Z]{1,2}\d[A-Z]{1,4}$/), fc.nat(8), (callsign, index) => {
-        const text = `${callsign.slice(0, index)} ${callsign.slice(index)}`;
+        const text = insertText(callsign, index, ' ');
         expect(validateCallsignInput(text)).toMatchObject({ parsed: { callsign } });
       }),
       { seed: 73, numRuns: 500 },

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { insertText } from '../../../test/support/insertText';
 import { renderCountryFile } from '../../../tools/countryTable/renderCountryFile';
 import { BUNDLED_COUNTRY_TABLE, createCountryTable, parseCountryFile } from '.';
 import { COUNTRY_TABLE_DATA } from './generated/countryTableData';
@@ -87,7 +88,7 @@ describe('arbitrary text', () => {
   );
   const insertionArbitrary = fc
     .tuple(textArbitrary, fc.nat(firstLine.length))
-    .map(([text, index]) => firstLine.slice(0, index) + text + firstLine.slice(index));
+    .map(([text, index]) => insertText(firstLine, index, text));
 
   function isValidRegion({ dxcc, continent, cqZone, ituZone }) {
     const isInRange = (value, maximum) => Number.isInteger(value) && value >= 1 && value <= maximum;

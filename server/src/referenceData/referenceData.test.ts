@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import request from 'supertest';
 import { createInterceptor } from '../../../test/support/createInterceptor';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
+import { insertText } from '../../../test/support/insertText';
 import { startLoopbackServer } from '../../../test/support/startLoopbackServer';
 import { startTestApi } from '../../../test/support/startTestApi';
 import { renderCountryFile } from '../../../tools/countryTable/renderCountryFile';
@@ -143,9 +144,7 @@ describe('parseLotwActivity', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary-ascii' }), fc.nat(LOTW_CSV.length), (text, index) => {
         try {
-          const { lastUploadDates } = parseLotwActivity(
-            LOTW_CSV.slice(0, index) + text + LOTW_CSV.slice(index),
-          );
+          const { lastUploadDates } = parseLotwActivity(insertText(LOTW_CSV, index, text));
           return [...lastUploadDates].every(
             ([call, date]) => /^[A-Z\d/]+$/.test(call) && calendarDateSchema.safeParse(date).success,
           );

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { insertText } from '../../../test/support/insertText';
 import { parseStationQuery } from './stationQuery';
 
 const textArbitrary = fc.oneof(
@@ -7,7 +8,7 @@ const textArbitrary = fc.oneof(
 );
 const callsignArbitrary = fc
   .tuple(fc.constantFrom('', 'w1aw', 'LA/HB9HJQ'), textArbitrary, fc.nat(9))
-  .map(([callsign, text, index]) => callsign.slice(0, index) + text + callsign.slice(index));
+  .map(([callsign, text, index]) => insertText(callsign, index, text));
 const modeArbitrary = fc.oneof(
   textArbitrary,
   fc.array(textArbitrary),

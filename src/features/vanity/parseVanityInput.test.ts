@@ -1,5 +1,6 @@
 import { isVanityPattern, validateCallsignInput, validateVanityPattern } from '@callsign-lookup/core';
 import fc from 'fast-check';
+import { insertText } from '../../../test/support/insertText';
 import { parseVanityInput } from './parseVanityInput';
 
 const textArbitrary = fc.oneof(
@@ -8,7 +9,7 @@ const textArbitrary = fc.oneof(
 );
 const inputArbitrary = fc
   .tuple(fc.constantFrom('', 'W1AW', 'WIAW', 'K1??', '1x3 in area 4'), textArbitrary, fc.nat(13))
-  .map(([input, text, index]) => input.slice(0, index) + text + input.slice(index));
+  .map(([input, text, index]) => insertText(input, index, text));
 
 test('arbitrary text gives a normalized callsign or pattern, or a message with valid suggestions', () => {
   const property = fc.property(inputArbitrary, (text) => {
