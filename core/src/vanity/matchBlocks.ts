@@ -36,7 +36,7 @@ function expandMask(mask: string, alphabets: readonly string[]): string[] {
   return heads;
 }
 
-function getOrCompute<Value>(cache: Map<string, Value>, key: string, computeValue: () => Value): Value {
+function getCachedValue<Value>(cache: Map<string, Value>, key: string, computeValue: () => Value): Value {
   if (!cache.has(key)) cache.set(key, computeValue());
   return cache.get(key)!;
 }
@@ -46,13 +46,6 @@ function findBlockRules(stem: string, suffixLength: number): BlockRules | null {
   const block = classifyBlock(stem, suffixLength);
   const excludedSuffixes = findExclusionRules(stem, block.format).map((rule) => rule.suffix?.source);
   return excludedSuffixes.includes(undefined) ? null : { block, exclusions: excludedSuffixes.join('|') };
-}
-
-function listSuffixes(suffixMask: string, exclusions: string): string[] {
-  const exclusionPattern = new RegExp(exclusions);
-  return expandMask(suffixMask, Array<string>(suffixMask.length).fill(LETTERS)).filter(
-    (suffix) => !exclusionPattern.test(suffix),
-  );
 }
 
 /**
@@ -65,15 +58,18 @@ export function matchBlocks(mask: string): BlockMatch[] {
     const suffixMask = mask.slice(stemAlphabets.length);
     if (suffixMask.length === 0 || suffixMask.length > MAX_SUFFIX_LENGTH) continue;
     const suffixCache = suffixMask === '???' ? fullSuffixCache : new Map<string, string[]>();
+    let allSuffixes: string[] | undefined;
 
     for (const stem of expandMask(mask, stemAlphabets)) {
-      const rules = getOrCompute(blockRulesCache, `${stem}${suffixMask.length}`, () =>
+      const rules = getCachedValue(blockRulesCache, `${stem}${suffixMask.length}`, () =>
         findBlockRules(stem, suffixMask.length),
       );
       if (!rules) continue;
-      const suffixes = getOrCompute(suffixCache, rules.exclusions, () =>
-        listSuffixes(suffixMask, rules.exclusions),
-      );
+      const suffixes = getCachedValue(suffixCache, rules.exclusions, () => {
+        const exclusionPattern = new RegExp(rules.exclusions);
+        allSuffixes ??= expandMask(suffixMask, Array<string>(suffixMask.length).fill(LETTERS));
+        return allSuffixes.filter((suffix) => !exclusionPattern.test(suffix));
+      });
       if (suffixes.length > 0) matches.push({ stem, suffixes, ...rules.block });
     }
   }
