@@ -144,8 +144,8 @@ describe('rate limit', () => {
 
   test('/vanity/search has its own limit per client and second, which precedes validation', async () => {
     let currentTime = Date.now();
-    const clock = jest.spyOn(Date, 'now').mockImplementation(() => currentTime);
-    cleanups.push(() => clock.mockRestore());
+    const dateNowSpy = jest.spyOn(Date, 'now').mockImplementation(() => currentTime);
+    cleanups.push(() => dateNowSpy.mockRestore());
     const client = await startClient({ vanitySearchesPerSecond: 2 });
     const requestPath = (path, address = '203.0.113.1') => client.get(path).set('X-Forwarded-For', address);
 
@@ -165,8 +165,8 @@ describe('rate limit', () => {
     ['K1???', 4],
     ['???A?', 2],
   ])('a limit of 25 admits the vanity pattern %s %d times in a second', async (pattern, expectedCount) => {
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-    cleanups.push(() => clock.mockRestore());
+    const dateNowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    cleanups.push(() => dateNowSpy.mockRestore());
     const client = await startClient({ vanitySearchesPerSecond: 25 });
     const responses = await Promise.all(
       Array.from({ length: 30 }, () => client.get('/vanity/search').query({ pattern })),

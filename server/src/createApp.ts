@@ -36,7 +36,7 @@ export function createApp(options: AppOptions): Express {
       createLicenseRouter(licenseRepository),
       createDxRouter(options),
       createReferenceDataRouter(pool),
-      createVanityRouter(vanityRepository, { searchesPerSecond: options.vanitySearchesPerSecond }),
+      createVanityRouter(vanityRepository, options.vanitySearchesPerSecond),
       () => {
         throw new ApiError('not_found', 'no route matches the method and path');
       },

@@ -4,6 +4,9 @@
  */
 export const BASE_CALLSIGN = /^(?:[1-9]?[A-Z]{1,2}\d+[A-Z][A-Z0-9]*|[1-9][A-Z]{3,4}|[A-Z1-9][A-Z]\d{3,4})$/;
 
+/** A prefix, a digit and up to four letters. Special-event callsigns can be longer. */
+export const STANDARD_CALLSIGN = /^(?:[A-Z]\d|\d?[A-Z]{1,2})\d[A-Z]{1,4}$/;
+
 /** A country prefix with an optional call area and subarea: F, DL, 9A5, KH6, T32, UA9X. */
 export const LOCATION_PREFIX =
   /^(?:[A-Z](?:\d[A-Z])?|(?:[A-Z][A-Z0-9]|[1-9][A-Z]{1,2})(?:\d[A-Z]?)?|R1FJ|RI1AN)$/;

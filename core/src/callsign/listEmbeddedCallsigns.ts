@@ -1,8 +1,7 @@
+import { STANDARD_CALLSIGN } from './callsignGrammar';
 import { normalizeCallsignText } from './normalizeCallsignText';
 import { parseCallsign } from './parseCallsign';
 
-/** A prefix, a digit and up to four letters. Special-event callsigns can be longer. */
-const STANDARD_CALLSIGN = /^(?:[A-Z]\d|\d?[A-Z]{1,2})\d[A-Z]{1,4}$/;
 const WORD_SEPARATORS = /[\s,;:.!"'()“”‘’]+/;
 
 /** A space beside a slash does not separate words. */
@@ -15,8 +14,8 @@ function splitWords(text: string): string[] {
 }
 
 /**
- * Lists the callsigns in text that also has other words, such as "de W1AW" or "W1AW 599". The list is empty when the
- * words are the pieces of one standard callsign, as in "K1A BC".
+ * Lists the callsigns in a `text` that also has other words, such as "de W1AW" or "W1AW 599". The list is empty when the
+ * words concatenate to one standard callsign, as in "K1A BC".
  */
 export function listEmbeddedCallsigns(text: string): string[] {
   const words = splitWords(text);

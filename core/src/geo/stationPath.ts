@@ -8,13 +8,15 @@ import {
 import { isEstimatedPosition, type PathEndpoint, type StationPosition } from './position';
 
 /** Half the beamwidth of a three-element Yagi: with a larger error, the station can lie outside the main lobe. */
-export const MAX_AIMING_ERROR_DEGREES = 30;
+export const MAX_BEARING_UNCERTAINTY_DEGREES = 30;
 
 export interface StationPath extends GreatCirclePath {
   /** The largest bearing error that the sum of both radii allows; 180 when it covers the origin or its antipode. */
   bearingUncertaintyDegrees: number;
   /** Whether the station is closer to the origin's antipode than to the origin. */
   isNearAntipode: boolean;
+  /** Whether the origin's `radiusKm` exceeds the station's. */
+  isOriginCoarser: boolean;
 }
 
 function computeBearingUncertainty(distanceKm: number, radiusKm: number): number {
@@ -25,7 +27,7 @@ function computeBearingUncertainty(distanceKm: number, radiusKm: number): number
 
 /**
  * Returns the path to a station. Both bearings are `null` when one end lies within the other's radius, or when `station`
- * is the center of a ZIP code, call area or country and the bearing error can exceed `MAX_AIMING_ERROR_DEGREES`.
+ * is the center of a ZIP code, call area or country and the bearing error can exceed `MAX_BEARING_UNCERTAINTY_DEGREES`.
  */
 export function computeStationPath(origin: PathEndpoint, station: StationPosition): StationPath {
   const path = computeGreatCirclePath(origin.position, station.position);
@@ -35,10 +37,11 @@ export function computeStationPath(origin: PathEndpoint, station: StationPositio
     ...path,
     bearingUncertaintyDegrees,
     isNearAntipode: distanceKm > EARTH_CIRCUMFERENCE_KM / 4,
+    isOriginCoarser: origin.radiusKm > station.radiusKm,
   };
   const isBearingUnknown =
     distanceKm < Math.max(origin.radiusKm, station.radiusKm) ||
-    (isEstimatedPosition(station) && bearingUncertaintyDegrees > MAX_AIMING_ERROR_DEGREES);
+    (isEstimatedPosition(station) && bearingUncertaintyDegrees > MAX_BEARING_UNCERTAINTY_DEGREES);
   return isBearingUnknown
     ? { ...stationPath, bearingDegrees: null, longPathBearingDegrees: null }
     : stationPath;

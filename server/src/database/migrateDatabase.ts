@@ -7,9 +7,9 @@ const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 
 export function throwMigrationError(error: unknown): never {
   // node-pg-migrate appends the stack trace of the cause to some messages, and drops its SQLSTATE.
-  const problem = (error as Error).message.split('\n')[0]!;
+  const causeMessage = (error as Error).message.split('\n')[0]!;
   throw new StartupError(
-    `Cannot migrate the database (${problem}). DATABASE_URL must name a writable UTF-8 database that its role owns.`,
+    `Cannot migrate the database (${causeMessage}). DATABASE_URL must name a writable UTF-8 database that its role owns.`,
     { cause: error },
   );
 }

@@ -8,8 +8,9 @@ function createClient(databaseUrl: string): Client {
   try {
     return new Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   } catch (error) {
-    const problem = error instanceof URIError ? 'percent-encode each % as %25' : (error as Error).message;
-    throw new StartupError(`Invalid setting DATABASE_URL: ${problem}`);
+    const causeMessage =
+      error instanceof URIError ? 'percent-encode each % as %25' : (error as Error).message;
+    throw new StartupError(`Invalid setting DATABASE_URL: ${causeMessage}`);
   }
 }
 

@@ -13,7 +13,7 @@ export interface HttpServer {
   close: () => Promise<void>;
 }
 
-function getListenAdvice(errorCode: string | undefined): string {
+function getListenErrorHint(errorCode: string | undefined): string {
   if (errorCode === 'EADDRINUSE') return 'Set PORT to an unused port.';
   if (errorCode === 'EACCES') return 'Set PORT to 1024 or higher.';
   return 'Set HOST to an address of this machine, or unset it.';
@@ -41,7 +41,7 @@ export async function startHttpServer(
   }).listen(port, host);
   await once(server, 'listening').catch((error: unknown) => {
     const { message, code } = error as NodeJS.ErrnoException;
-    throw new StartupError(`Cannot listen on port ${port} (${message}). ${getListenAdvice(code)}`);
+    throw new StartupError(`Cannot listen on port ${port} (${message}). ${getListenErrorHint(code)}`);
   });
   const urlHost = host?.includes(':') ? `[${host}]` : (host ?? 'localhost');
   return {

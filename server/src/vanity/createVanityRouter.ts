@@ -18,7 +18,8 @@ import type { VanityRepository } from './VanityRepository';
 
 export function createVanityRouter(
   repository: VanityRepository,
-  { searchesPerSecond = Infinity, getTime = Date.now } = {},
+  searchesPerSecond: number,
+  getTime: () => number = Date.now,
 ): Router {
   const admitSearch = createSearchLimiter(searchesPerSecond, getTime);
   return Router()

@@ -43,9 +43,9 @@ let app;
 beforeAll(async () => {
   database = await createTestDatabase();
   app = express().use(
-    createVanityRouter(createPostgresVanityRepository(database.pool), {
-      getTime: () => Date.parse('2025-10-01T16:00:00Z'),
-    }),
+    createVanityRouter(createPostgresVanityRepository(database.pool), Infinity, () =>
+      Date.parse('2025-10-01T16:00:00Z'),
+    ),
     createErrorHandler(createLogger('silent')),
   );
 });

@@ -21,10 +21,11 @@ import { createPathReadout, MIN_REPORTED_UNCERTAINTY_DEGREES } from '../station/
 import { HeadingDial } from './HeadingDial';
 import { PathOption } from './PathOption';
 
-function describeHeadingLimit(
-  { bearingUncertaintyDegrees, isNearAntipode }: StationPath,
-  isOriginCoarser: boolean,
-): string | null {
+function describeHeadingLimit({
+  bearingUncertaintyDegrees,
+  isNearAntipode,
+  isOriginCoarser,
+}: StationPath): string | null {
   if (bearingUncertaintyDegrees === 180) {
     return isNearAntipode
       ? 'This station is almost exactly opposite you on the globe, so any heading may reach it.'
@@ -57,7 +58,7 @@ export function AimCard({ stationPosition, selectedPathType, onSelectPathType }:
   const { bearingDegrees } = getPathLeg(path, selectedPathType);
   if (bearingDegrees === null) return null;
   const declinationDegrees = computeDeclination(origin.position, date);
-  const headingLimit = describeHeadingLimit(path, origin.radiusKm > stationPosition.radiusKm);
+  const headingLimit = describeHeadingLimit(path);
 
   return (
     <Card title="Aim the antenna">

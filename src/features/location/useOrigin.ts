@@ -32,8 +32,10 @@ export function useOrigin(): Origin | null {
   const deviceOrigin = useDeviceOrigin();
   const grid = useSetting('myGrid') ?? '';
   const gridOrigin = useMemo((): Origin | null => {
-    const square = createGridPosition(grid);
-    return square && { position: square.position, radiusKm: square.radiusKm, grid, source: 'myGrid' };
+    const gridSquare = createGridPosition(grid);
+    return (
+      gridSquare && { position: gridSquare.position, radiusKm: gridSquare.radiusKm, grid, source: 'myGrid' }
+    );
   }, [grid]);
   return gridOrigin ?? deviceOrigin;
 }

@@ -14,7 +14,7 @@ const MAP_STAGE = 2;
 const MemoizedStationMap = memo(StationMap);
 const MemoizedAimCard = memo(AimCard);
 
-const ConditionCards = memo(function ConditionCards(station: StationProps) {
+const OutlookAndSunCards = memo(function OutlookAndSunCards(station: StationProps) {
   return (
     <>
       <BandOutlookCard {...station} />
@@ -55,7 +55,7 @@ export function DeferredSections({ callsign, stationPosition, canMount, children
             selectedPathType={pathType}
             onSelectPathType={setPathType}
           />
-          <ConditionCards {...station} />
+          <OutlookAndSunCards {...station} />
         </>
       )}
     </>

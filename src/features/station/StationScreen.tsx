@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { getStationRowId } from '../../store/stationKey';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
@@ -43,7 +44,7 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>) {
     );
   return (
     // A new key discards the state and aborts the request of the previous query.
-    <PreloadBoundary key={`${query.mode}:${query.callsign}`}>
+    <PreloadBoundary key={getStationRowId(query)}>
       <AccentProvider mode={query.mode}>
         <StationDetail query={query} />
       </AccentProvider>

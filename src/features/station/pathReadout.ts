@@ -8,7 +8,7 @@ import {
   getPathLeg,
   isEstimatedPosition,
   isRegionCentre,
-  MAX_AIMING_ERROR_DEGREES,
+  MAX_BEARING_UNCERTAINTY_DEGREES,
   type DistanceUnits,
   type PathType,
   type StationPath,
@@ -48,12 +48,13 @@ function roundEstimate(distanceKm: number, units: DistanceUnits): number {
 
 function createHeadingNote(origin: Origin, station: StationPosition, path: StationPath): string | null {
   const hasHeading = path.bearingDegrees !== null;
-  if (hasHeading && path.bearingUncertaintyDegrees <= MAX_AIMING_ERROR_DEGREES) return null;
+  if (hasHeading && path.bearingUncertaintyDegrees <= MAX_BEARING_UNCERTAINTY_DEGREES) return null;
   if (path.isNearAntipode) return 'Opposite you on the globe, so no one heading applies.';
   if (isRegionCentre(station)) return 'Their area is too large for a heading. Ask for their grid.';
   const note = hasHeading ? 'Only a rough heading this close.' : 'Too close for a heading.';
-  const isOriginCoarser = origin.source === 'myGrid' && origin.radiusKm > station.radiusKm;
-  return isOriginCoarser ? `${note} You could be anywhere in your grid.` : note;
+  return origin.source === 'myGrid' && path.isOriginCoarser
+    ? `${note} You could be anywhere in your grid.`
+    : note;
 }
 
 /** Formats a path with no more precision than its ends have. */

@@ -3,19 +3,20 @@ import {
   formatCalendarDate,
   formatUtcDateTime,
   isDxRecord,
+  toFccDate,
   type StationRecord,
 } from '@callsign-lookup/core';
 import { useCurrentMinute } from '../../platform/useCurrentMinute';
 import type { BadgeProps } from '../../ui/Badge';
 import { listTermBadges } from '../vanity/listTermBadges';
-import { useFccDate } from '../vanity/useFccDate';
 
 /** Returns the badges of a license that is ending or has ended, and of a record that may be outdated. */
 export function useRecordWarnings(record: StationRecord, isStoredRecord: boolean): BadgeProps[] {
+  const currentTime = useCurrentMinute();
   // While the callbook is down, the server answers from its own older cache.
-  const isOlderThanOneDay = useCurrentMinute() - record.fetchedAt > DAY_MS;
+  const isOlderThanOneDay = currentTime - record.fetchedAt > DAY_MS;
   const license = isDxRecord(record) ? null : record;
-  const warnings = listTermBadges(license?.expiryDate ?? null, useFccDate());
+  const warnings = listTermBadges(license?.expiryDate ?? null, toFccDate(currentTime));
   if (license?.sourceDate)
     warnings.push({ label: `FCC data ${formatCalendarDate(license.sourceDate)}`, tone: 'warning' });
   if (isStoredRecord || isOlderThanOneDay)
